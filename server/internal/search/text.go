@@ -1,0 +1,81 @@
+// Package search holds the text matching rules and a substring index.
+package search
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+)
+
+// MinQueryLength is the least number of characters in a search text.
+const MinQueryLength = 2
+
+var (
+	// SARA AM is often typed as NIKHAHIT and SARA AA, and SARA AE as two SARA E. Each pair renders identically.
+	thaiVowelReplacer = strings.NewReplacer("\u0e4d\u0e32", "\u0e33", "\u0e40\u0e40", "\u0e41")
+	roadNumberPattern = regexp.MustCompile(`^([ก-ฮ][ก-ฮ .]*)([0-9]+)$`)
+	provincePrefixes  = []string{"จังหวัด", "จ.", "จ "}
+)
+
+// NormalizeText returns the form in which texts are compared: lower case, with Arabic digits, and without spaces,
+// dots, Thai tone marks or invisible characters.
+func NormalizeText(text string) string {
+	return thaiVowelReplacer.Replace(strings.Map(normalizeRune, text))
+}
+
+// MatchesText reports whether one of the fields contains normalizedQuery, a result of NormalizeText.
+func MatchesText(normalizedQuery string, fields ...string) bool {
+	for _, field := range fields {
+		if strings.Contains(NormalizeText(field), normalizedQuery) {
+			return true
+		}
+	}
+	return false
+}
+
+// ConvertThaiDigits replaces ๐-๙ with 0-9.
+func ConvertThaiDigits(text string) string {
+	return strings.Map(convertThaiDigit, text)
+}
+
+// CanonicalizeRoadNumber returns the stored form of a road number: "อย 4005", "อย4005" and "อย.๔๐๐๕" all become
+// "อย.4005". A number without a Thai prefix keeps its form, apart from Thai digits and extra spaces.
+func CanonicalizeRoadNumber(roadNumber string) string {
+	visible := strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Cf, character) {
+			return -1
+		}
+		return convertThaiDigit(character)
+	}, roadNumber)
+	trimmed := strings.Join(strings.Fields(visible), " ")
+	parts := roadNumberPattern.FindStringSubmatch(trimmed)
+	if parts == nil {
+		return trimmed
+	}
+	return NormalizeText(parts[1]) + "." + parts[2]
+}
+
+// NormalizeProvince returns the lookup key of a province code, Thai name or English name. It ignores hyphens and a
+// leading "จังหวัด" or "จ.", in addition to what NormalizeText ignores.
+func NormalizeProvince(province string) string {
+	province = strings.TrimSpace(province)
+	for _, prefix := range provincePrefixes {
+		province = strings.TrimPrefix(province, prefix)
+	}
+	return strings.ReplaceAll(NormalizeText(province), "-", "")
+}
+
+func normalizeRune(character rune) rune {
+	isToneMark := character >= '\u0e48' && character <= '\u0e4b'
+	if isToneMark || character == '.' || unicode.IsSpace(character) || unicode.In(character, unicode.Cc, unicode.Cf) {
+		return -1
+	}
+	return unicode.ToLower(convertThaiDigit(character))
+}
+
+func convertThaiDigit(character rune) rune {
+	if character >= '๐' && character <= '๙' {
+		return '0' + character - '๐'
+	}
+	return character
+}
