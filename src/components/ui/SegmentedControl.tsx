@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import type { ChoiceProps } from './FilterChips';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+/** A single choice among two or three options, all visible at once. */
+export function SegmentedControl<Value>({ options, value, onChange, label }: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Typography
+                variant={isSelected ? 'labelStrong' : 'label'}
+                color={isSelected ? 'page' : 'text'}
+                align="center"
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.input },
+  target: { flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
+  selectedSegment: { backgroundColor: colors.text },
+}));
