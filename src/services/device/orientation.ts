@@ -1,0 +1,4 @@
+export interface OrientationAdapter {
+  /** Lets the screen follow the device's rotation. The returned function restores portrait. */
+  allowRotation(): () => void;
+}
