@@ -132,6 +132,15 @@ func (s *Subscription) TakeAccessCheck() bool {
 	return needsAccessCheck
 }
 
+// RequestAccessCheck makes an access check pending again, after one that could not be completed.
+func (s *Subscription) RequestAccessCheck() {
+	s.hub.mutex.Lock()
+	defer s.hub.mutex.Unlock()
+
+	s.needsAccessCheck = true
+	s.signalReady()
+}
+
 // TakeChangeKinds returns and clears the pending kinds. Kind "all" replaces the others.
 func (s *Subscription) TakeChangeKinds() []contract.ChangeKind {
 	s.hub.mutex.Lock()

@@ -7,7 +7,7 @@ WHERE lower(username) = lower(@username);
 SELECT password_hash FROM accounts ORDER BY id LIMIT 1;
 
 -- name: CreateSession :one
-INSERT INTO sessions (account_id, password_fingerprint, expires_at)
+INSERT INTO sessions (account_id, password_digest, expires_at)
 VALUES (@account_id, sha256(convert_to(@password_hash::text, 'UTF8')), @expires_at)
 RETURNING id, generation;
 
@@ -19,7 +19,7 @@ WHERE sessions.id = @session_id
     AND sessions.revoked_at IS NULL
     AND sessions.expires_at > @now::timestamptz
     AND accounts.role = 'staff'
-    AND sessions.password_fingerprint = sha256(convert_to(accounts.password_hash, 'UTF8'));
+    AND sessions.password_digest = sha256(convert_to(accounts.password_hash, 'UTF8'));
 
 -- name: RotateSession :one
 -- One statement compares, rotates and revokes, so the row lock serializes concurrent refreshes. A token is ahead of
@@ -34,7 +34,7 @@ WHERE sessions.id = sqlc.arg(session_id)
     AND sessions.revoked_at IS NULL
     AND sessions.expires_at > sqlc.arg(now)::timestamptz
     AND accounts.role = 'staff'
-    AND sessions.password_fingerprint = sha256(convert_to(accounts.password_hash, 'UTF8'))
+    AND sessions.password_digest = sha256(convert_to(accounts.password_hash, 'UTF8'))
 RETURNING sessions.generation, sessions.revoked_at, accounts.id AS account_id, accounts.display_name, accounts.area_codes;
 
 -- name: RevokeSession :exec
