@@ -1,0 +1,55 @@
+import type { Client } from 'openapi-fetch';
+import { ApiError } from './ApiError';
+import type { paths } from './schema';
+import type { Problem } from './types';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export type HttpClient = Client<paths>;
+
+export interface HttpResult<Value> {
+  data?: Value;
+  error?: Problem;
+  response: Response;
+}
+
+/** Makes one call on the typed client. It must pass `init` on, which carries the timeout and the headers. */
+export type RequestFunction<Value> = (
+  client: HttpClient,
+  init: { signal: AbortSignal; headers: Record<string, string> },
+) => Promise<HttpResult<Value>>;
+
+export interface RequestOptions {
+  signal?: AbortSignal;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+}
+
+/** Runs `request` under a timeout that includes the body. Throws ApiError unless the status is 2xx or 304. */
+export async function sendRequest<Value>(
+  client: HttpClient,
+  request: RequestFunction<Value>,
+  { signal, headers = {}, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
+): Promise<HttpResult<Value>> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  signal?.addEventListener('abort', abortRequest);
+
+  let result: HttpResult<Value>;
+  try {
+    result = await request(client, { signal: controller.signal, headers });
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    // The name of an abort error differs between platforms, so the signal decides.
+    throw new ApiError(controller.signal.aborted ? 'timeout' : 'network');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
+  }
+
+  const { response, error } = result;
+  // A proxy's error page has no problem code.
+  if (!response.ok && response.status !== 304) throw new ApiError(error?.code ?? 'unavailable', response.status);
+  return result;
+}

@@ -1,0 +1,3 @@
+export interface HapticsAdapter {
+  playLightImpact(): void;
+}
