@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Payload } from '../services/api/apiClient';
+import type { Point } from '../services/api/types';
+import { findCachedPoint } from '../services/cache/cachedData';
+import { queryKeys } from '../services/cache/queryKeys';
+import { isDefinitiveFailure, useResource, type Resource } from './useResource';
+import { useServices } from './useServices';
+
+/** Starts from the most recent copy of the point in a pin or any cached response. */
+export function usePoint(pointId: string): Resource<Point> {
+  const { apiClient, pinStore } = useServices();
+  const queryClient = useQueryClient();
+  const cachedCopy = useMemo(
+    () => findCachedPoint(queryClient, pinStore.getState().pins, pointId),
+    [queryClient, pinStore, pointId],
+  );
+
+  const resource = useResource<Point>({
+    queryKey: queryKeys.point(pointId),
+    async queryFn({ queryKey, signal }) {
+      const payload = await apiClient.fetchPublic(
+        (client, init) => client.GET('/points/{id}', { ...init, params: { path: { id: pointId } } }),
+        { signal, cachedPayload: queryClient.getQueryData<Payload<Point>>(queryKey) },
+      );
+      pinStore.getState().updatePins([pointId], [payload.value], payload.fetchedAt);
+      return payload;
+    },
+  });
+
+  if (!cachedCopy || cachedCopy.fetchedAt <= (resource.fetchedAt ?? -1) || isDefinitiveFailure(resource.failure)) {
+    return resource;
+  }
+  return { ...resource, data: cachedCopy.point, fetchedAt: cachedCopy.fetchedAt, isLoading: false };
+}
