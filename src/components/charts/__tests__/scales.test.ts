@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/time';
+import {
+  createLinearScale,
+  findNearestSample,
+  getValueDomain,
+  listTimeTicks,
+  listValueTicks,
+  splitAtGaps,
+} from '../scales';
+
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
+
+describe('createLinearScale', () => {
+  it('maps onto an inverted range', () => {
+    expect(createLinearScale([0, 100], [200, 0])(25)).toBe(150);
+  });
+
+  it('maps a domain of zero length to the end of the range', () => {
+    expect(createLinearScale([5, 5], [0, 300])(5)).toBe(300);
+  });
+});
+
+describe('getValueDomain', () => {
+  it.each([
+    { values: [40, 950], expected: [0, 950] },
+    { values: [-12, 30], expected: [-12, 30] },
+    { values: [0, 0], expected: [0, 1] },
+  ])('is $expected for $values', ({ values, expected }) => {
+    expect(getValueDomain(values)).toEqual(expected);
+  });
+});
+
+describe('listValueTicks', () => {
+  it.each([
+    { max: 42, expected: [0, 20, 40] },
+    { max: 100, expected: [0, 50, 100] },
+    { max: 1050, expected: [0, 500, 1000] },
+    { max: 1, expected: [0, 1] },
+  ])('uses round whole steps up to $max', ({ max, expected }) => {
+    expect(listValueTicks([0, max], 1)).toEqual(expected);
+  });
+
+  it('returns two to four ticks inside any domain that starts at zero', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 1e9 }), (max) => {
+        const ticks = listValueTicks([0, max], 1);
+        return ticks.length >= 2 && ticks.length <= 4 && ticks.every((tick) => tick <= max);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('listTimeTicks', () => {
+  it('puts ticks on whole hours when the last sample is not on one', () => {
+    const ticks = listTimeTicks([25 * MINUTE_MS, 24 * HOUR_MS + 25 * MINUTE_MS], 'hour', 4);
+    expect(ticks.map((tick) => tick / HOUR_MS)).toEqual([6, 12, 18, 24]);
+  });
+
+  it('counts days back from the last bucket', () => {
+    const start = Date.parse('2026-01-01T00:00:00+07:00');
+    const ticks = listTimeTicks([start, start + 29 * DAY_MS], 'day', 5);
+    expect(ticks.map((tick) => (tick - start) / DAY_MS)).toEqual([1, 8, 15, 22, 29]);
+  });
+
+  it('stays inside the interval and within maxTickCount', () => {
+    const minutes = fc.integer({ min: 0, max: 100_000 });
+    fc.assert(
+      fc.property(minutes, minutes, fc.integer({ min: 2, max: 8 }), (offset, length, maxTickCount) => {
+        const [start, end] = [offset * MINUTE_MS, (offset + length) * MINUTE_MS];
+        const ticks = listTimeTicks([start, end], 'hour', maxTickCount);
+        return ticks.length <= maxTickCount && ticks.every((tick) => tick >= start && tick <= end);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('splitAtGaps', () => {
+  it('splits at a missing value, but not at zero', () => {
+    const samples = [3, 0, null, 5].map((value, time) => ({ time, value }));
+    expect(splitAtGaps(samples, 10).map((run) => run.map(({ value }) => value))).toEqual([[3, 0], [5]]);
+  });
+
+  it('splits at a silence longer than maxGapMs', () => {
+    const samples = [0, 10, 21].map((time) => ({ time, value: 1 }));
+    expect(splitAtGaps(samples, 10).map((run) => run.map(({ time }) => time))).toEqual([[0, 10], [21]]);
+  });
+});
+
+describe('findNearestSample', () => {
+  it('selects by time among irregular samples', () => {
+    const samples = [0, 2, 50].map((time) => ({ time, value: 1 }));
+    expect(findNearestSample(samples, 20)?.time).toBe(2);
+  });
+});
