@@ -1,0 +1,48 @@
+package importer
+
+import (
+	"fmt"
+	"strings"
+	"unicode/utf8"
+)
+
+// The two limits keep by_type within the size that its constraint allows.
+const (
+	vehicleTypePrefix    = "type:"
+	maxVehicleTypeCount  = 25
+	maxVehicleTypeLength = 32
+)
+
+var (
+	knownVehicleTypes = []string{"motorcycle", "car", "pickup", "bus", "truck", "trailer", "other"}
+	parseVehicleCount = newIntegerParser(numberRange{0, 1_000_000})
+
+	// byTypeColumn collects the "type:" columns. A blank cell is staged as a JSON null, which clears that type's
+	// count, while a type without a column keeps its stored count.
+	byTypeColumn = column{
+		name:      vehicleTypePrefix + "*",
+		sqlName:   "by_type",
+		insertSQL: "jsonb_strip_nulls(staged.by_type)",
+		updateSQL: "jsonb_strip_nulls(stored.by_type || staged.by_type)",
+	}
+)
+
+// newVehicleTypeColumns takes the names of a file's "type:" columns.
+func newVehicleTypeColumns(names []string) ([]column, error) {
+	if len(names) > maxVehicleTypeCount {
+		return nil, fmt.Errorf("the header must have at most %d %s columns, got %d",
+			maxVehicleTypeCount, vehicleTypePrefix, len(names))
+	}
+	columns := make([]column, len(names))
+	for index, name := range names {
+		vehicleType := strings.TrimPrefix(name, vehicleTypePrefix)
+		if length := utf8.RuneCountInString(vehicleType); length == 0 || length > maxVehicleTypeLength {
+			return nil, fmt.Errorf("a vehicle type must have 1 to %d characters, got header %q", maxVehicleTypeLength, name)
+		}
+		if known, isKnown := findKeyword(knownVehicleTypes, vehicleType); isKnown {
+			vehicleType = known
+		}
+		columns[index] = column{name: name, parse: parseVehicleCount, isOptional: true, vehicleType: vehicleType}
+	}
+	return columns, nil
+}
