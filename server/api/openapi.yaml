@@ -472,9 +472,18 @@ paths:
           required: true
           description: Opaque value from a rewritten playlist.
           schema: { type: string, minLength: 1, maxLength: 4096 }
+        - name: query
+          in: query
+          description: Opaque value from a rewritten playlist, valid only with its resourceId.
+          schema: { type: string, minLength: 1, maxLength: 4096 }
       responses:
         '200':
           description: The resource.
+          content:
+            '*/*':
+              schema: { type: string }
+        '206':
+          description: The requested byte range.
           content:
             '*/*':
               schema: { type: string }

@@ -9,6 +9,7 @@ import (
 	"net/netip"
 	"net/url"
 	"strings"
+	"time"
 )
 
 const (
@@ -27,6 +28,7 @@ type Server struct {
 	CORSOrigins       []string
 	MediaAllowedHosts []string
 	LogLevel          slog.Level
+	ShutdownDelay     time.Duration
 }
 
 // LoadDatabaseURL returns DATABASE_URL, which has no default.
@@ -50,10 +52,11 @@ func LoadServer(getenv func(string) string) (Server, error) {
 	if settings.ListenAddress == "" {
 		settings.ListenAddress = defaultListenAddress
 	}
-	var databaseErr, proxiesErr, levelErr error
+	var databaseErr, proxiesErr, levelErr, delayErr error
 	settings.DatabaseURL, databaseErr = LoadDatabaseURL(getenv)
 	settings.TrustedProxies, proxiesErr = parseTrustedProxies(splitList(getenv("TRUSTED_PROXIES")))
 	settings.LogLevel, levelErr = parseLogLevel(getenv("LOG_LEVEL"))
+	settings.ShutdownDelay, delayErr = parseShutdownDelay(getenv("SHUTDOWN_DELAY"))
 	return settings, errors.Join(
 		databaseErr,
 		validateTokenSecret(settings.TokenSecret),
@@ -63,6 +66,7 @@ func LoadServer(getenv func(string) string) (Server, error) {
 		validateOrigins(settings.CORSOrigins),
 		validateMediaHosts(settings.MediaAllowedHosts),
 		levelErr,
+		delayErr,
 	)
 }
 
@@ -124,4 +128,12 @@ func parseLogLevel(name string) (slog.Level, error) {
 		return level, fmt.Errorf("LOG_LEVEL must be debug, info, warn or error, got %q", name)
 	}
 	return level, nil
+}
+
+func parseShutdownDelay(text string) (time.Duration, error) {
+	delay, err := time.ParseDuration(text)
+	if text != "" && (err != nil || delay < 0) {
+		return 0, fmt.Errorf("SHUTDOWN_DELAY must be a duration such as 5s, got %q", text)
+	}
+	return delay, nil
 }

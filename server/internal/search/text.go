@@ -7,9 +7,6 @@ import (
 	"unicode"
 )
 
-// MinQueryLength is the least number of characters in a search text.
-const MinQueryLength = 2
-
 var (
 	// SARA AM is often typed as NIKHAHIT and SARA AA, and SARA AE as two SARA E. Each pair renders identically.
 	thaiVowelReplacer = strings.NewReplacer("\u0e4d\u0e32", "\u0e33", "\u0e40\u0e40", "\u0e41")

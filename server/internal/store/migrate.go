@@ -145,8 +145,3 @@ func runMigrator(databaseURL string, files fs.FS, action func(*migrate.Migrate) 
 	defer migrator.Close()
 	return action(migrator)
 }
-
-func hasErrorCode(err error, code string) bool {
-	databaseErr, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && databaseErr.Code == code
-}

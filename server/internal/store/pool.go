@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -15,7 +16,11 @@ import (
 // ChangeChannel is the notification channel of the schema's triggers. A payload is "table:area" or "table:*".
 const ChangeChannel = "kilopost_changes"
 
-const defaultConnectTimeout = 3 * time.Second
+const (
+	defaultConnectTimeout = 3 * time.Second
+	defaultPingTimeout    = time.Second
+	defaultMaxConnections = 8
+)
 
 // ParseConfig parses a connection string and applies the settings that every connection needs.
 func ParseConfig(databaseURL string) (*pgxpool.Config, error) {
@@ -26,6 +31,12 @@ func ParseConfig(databaseURL string) (*pgxpool.Config, error) {
 	}
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	if config.PingTimeout == 0 {
+		config.PingTimeout = defaultPingTimeout
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
 	}
 	parameters := config.ConnConfig.RuntimeParams
 	if parameters["application_name"] == "" {
