@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DisplayContext } from '../lib/displayContext';
 import { useLanguage } from './useLanguage';
-import { useNow } from './useNow';
+import { useNow } from './useStores';
 
 export function useDisplayContext(): DisplayContext {
   const { t } = useTranslation();

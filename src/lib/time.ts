@@ -45,6 +45,11 @@ export function formatClockTime(instant: Instant): string {
   return toThailandTime(instant).format('HH:mm');
 }
 
+/** "17:00–18:00". */
+export function formatHourRange(hourStart: Instant): string {
+  return `${formatClockTime(hourStart)}–${formatClockTime(toEpochMs(hourStart) + HOUR_MS)}`;
+}
+
 /** "2 Jan", with the year unless it is the year of `now`. */
 export function formatDate(instant: Instant, now: number, language: Language): string {
   const time = toThailandTime(instant, language);

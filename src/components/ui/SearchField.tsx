@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_SEARCH_LENGTH } from '../../hooks/useSearchResults';
 import { useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trailing'> {
   value: string;

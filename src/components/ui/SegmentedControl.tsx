@@ -7,7 +7,12 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 /** A single choice among two or three options, all visible at once. */
-export function SegmentedControl<Value>({ options, value, onChange, label }: ChoiceProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  label,
+}: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

@@ -16,6 +16,7 @@ export const common = {
   unavailable: 'Temporarily unavailable (field network or power)',
   lastUpdated: 'Last updated {{time}}',
   kilometer: 'km {{post}}',
+  sessionEnded: 'Your session has ended. Sign in again to use staff tools.',
   tabs: {
     home: 'Home',
     map: 'Map',

@@ -2,6 +2,7 @@ export const points = {
   count_one: '{{count, number}} point',
   count_other: '{{count, number}} points',
   noData: 'No data',
+  noReadingHint: 'This point has sent no reading. Check the other points on its road.',
   readAt: 'Read at {{time}}',
   timeAgo: '{{duration}} ago',
   justNow: 'just now',
@@ -32,11 +33,10 @@ export const points = {
     vehicles_other: '{{count, number}} vehicles',
     unit_one: 'vehicle',
     unit_other: 'vehicles',
-    ofUsualPeak: 'of the usual rush hour',
+    ofUsualPeak: 'of the usual rush hour ({{value}})',
     usualPeak: 'Usual rush hour',
     chartUnit: 'vehicles per hour',
     vehicleTypes: 'Vehicle types',
-    latestHour: 'latest hour',
     vehicleType: {
       motorcycle: 'Motorcycle',
       car: 'Car',
@@ -57,7 +57,7 @@ export const points = {
     trend: { rising: 'rising', steady: 'steady', falling: 'falling' },
     change: { rising: 'Up {{value}} cm an hour', steady: 'Steady', falling: 'Down {{value}} cm an hour' },
     chartUnit: 'water level, cm',
-    staleWarning: 'This point was flooded when it last reported. It may still be under water.',
+    staleWarning: 'There is no newer reading. The road may still be under water.',
   },
   air: {
     band: {
@@ -109,14 +109,9 @@ export const points = {
     cabinet: 'Lighting cabinet',
     note: 'The size of the system that this cabinet powers.',
   },
-  location: {
-    road: 'Road',
-    kilometer: 'Kilometre',
-    district: 'District',
-    province: 'Province',
-  },
   links: {
     road: 'Everything on {{roadNo}}',
+    roadHint: 'Floods, traffic and signs by kilometre',
     hotline: 'Call the road hotline',
     hotlineHint: 'Report or ask about this road · {{number}}',
     callFailed: 'This device can’t make calls. The hotline is {{number}}.',
@@ -132,6 +127,7 @@ export const points = {
     removed: 'Removed {{name}} from your pins',
     removeNamed: 'Remove {{name}}',
     limitReached: 'You can pin up to {{limit}} points. Remove one to add another.',
+    saveFailed: 'Couldn’t save your pins. Free some space on this phone and try again.',
     gone: 'No longer available',
   },
 };

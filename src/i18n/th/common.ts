@@ -18,6 +18,7 @@ export const common: typeof english = {
   unavailable: 'ไม่มีข้อมูลชั่วคราว (เครือข่ายหรือไฟฟ้าในพื้นที่ขัดข้อง)',
   lastUpdated: 'อัปเดตล่าสุด {{time}}',
   kilometer: 'กม. {{post}}',
+  sessionEnded: 'เซสชันหมดอายุแล้ว เข้าสู่ระบบอีกครั้งเพื่อใช้งานส่วนเจ้าหน้าที่',
   tabs: {
     home: 'หน้าแรก',
     map: 'แผนที่',

@@ -4,6 +4,7 @@ export const points: typeof english = {
   count_one: '{{count, number}} จุด',
   count_other: '{{count, number}} จุด',
   noData: 'ไม่มีข้อมูล',
+  noReadingHint: 'จุดนี้ยังไม่ได้ส่งข้อมูล ลองดูจุดอื่นบนถนนสายเดียวกัน',
   readAt: 'วัดเมื่อ {{time}}',
   timeAgo: '{{duration}} ที่แล้ว',
   justNow: 'เมื่อสักครู่',
@@ -34,11 +35,10 @@ export const points: typeof english = {
     vehicles_other: '{{count, number}} คัน',
     unit_one: 'คัน',
     unit_other: 'คัน',
-    ofUsualPeak: 'เท่าของชั่วโมงเร่งด่วนปกติ',
+    ofUsualPeak: 'เท่าของชั่วโมงเร่งด่วนปกติ ({{value}} คัน)',
     usualPeak: 'ชั่วโมงเร่งด่วนปกติ',
     chartUnit: 'คัน/ชม.',
     vehicleTypes: 'ประเภทรถ',
-    latestHour: 'ชั่วโมงล่าสุด',
     vehicleType: {
       motorcycle: 'มอเตอร์ไซค์',
       car: 'รถเก๋ง',
@@ -63,7 +63,7 @@ export const points: typeof english = {
       falling: 'ลดลงชั่วโมงละ {{value}} ซม.',
     },
     chartUnit: 'ระดับน้ำ (ซม.)',
-    staleWarning: 'จุดนี้น้ำท่วมเมื่อรายงานครั้งล่าสุด ตอนนี้อาจยังท่วมอยู่',
+    staleWarning: 'ยังไม่มีข้อมูลที่ใหม่กว่านี้ ถนนอาจยังมีน้ำท่วมอยู่',
   },
   air: {
     band: {
@@ -115,14 +115,9 @@ export const points: typeof english = {
     cabinet: 'ตู้ควบคุมไฟ',
     note: 'ขนาดของระบบไฟส่องสว่างที่ตู้นี้ควบคุม',
   },
-  location: {
-    road: 'ถนน',
-    kilometer: 'กิโลเมตรที่',
-    district: 'อำเภอ',
-    province: 'จังหวัด',
-  },
   links: {
     road: 'ทุกจุดบนถนน {{roadNo}}',
+    roadHint: 'น้ำท่วม จราจร และป้าย เรียงตามกิโลเมตร',
     hotline: 'โทรสายด่วน',
     hotlineHint: 'แจ้งเหตุหรือสอบถามเส้นทาง · {{number}}',
     callFailed: 'เครื่องนี้โทรออกไม่ได้ หมายเลขสายด่วนคือ {{number}}',
@@ -138,6 +133,7 @@ export const points: typeof english = {
     removed: 'นำหมุด {{name}} ออกแล้ว',
     removeNamed: 'นำออก {{name}}',
     limitReached: 'ปักหมุดได้สูงสุด {{limit}} จุด นำหมุดเดิมออกก่อนจึงจะเพิ่มได้',
+    saveFailed: 'บันทึกหมุดไม่ได้ เพิ่มพื้นที่ว่างในเครื่องแล้วลองอีกครั้ง',
     gone: 'ไม่มีจุดนี้แล้ว',
   },
 };
