@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-import { Touchable } from './Touchable';
-import { Typography } from './Typography';
+import { spacing } from '../../theme';
+import { Chip } from './Chip';
 
 /** How much of the row stays visible before the selected chip. */
 const SCROLL_LEAD = 140;
@@ -30,7 +29,6 @@ export function FilterChips<Value>({
   label,
   hasGutter = false,
 }: FilterChipsProps<Value>): ReactElement {
-  const styles = useStyles();
   const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
@@ -55,20 +53,15 @@ export function FilterChips<Value>({
           const key = String(option.value);
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <Chip
+              label={option.label}
+              isSelected={isSelected}
               key={key}
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) => setChipOffsets((offsets) => ({ ...offsets, [key]: layout.x }))}
-              style={styles.target}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Typography variant={isSelected ? 'labelStrong' : 'label'} color={isSelected ? 'page' : 'text'}>
-                  {option.label}
-                </Typography>
-              </View>
-            </Touchable>
+            />
           );
         })}
       </ScrollView>
@@ -76,19 +69,7 @@ export function FilterChips<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -spacing.gutter },
   row: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  chip: {
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  selectedChip: { borderColor: colors.text, backgroundColor: colors.text },
-}));
+});

@@ -2,6 +2,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Callout } from './Callout';
 export { CardContainer } from './CardContainer';
+export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { ConnectivityBanner } from './ConnectivityBanner';
 export { EmptyStateView } from './EmptyStateView';

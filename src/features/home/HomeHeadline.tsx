@@ -70,8 +70,8 @@ function HeadlineLink({ headline: { title, detail, target } }: { headline: Headl
         return navigation.navigate('PointDetail', { pointId: destination.pointId });
       case 'province':
         return navigation.navigate('Province', { provinceCode: destination.provinceCode });
-      case 'floodMap':
-        return navigation.navigate('Tabs', { screen: 'LayerMap', params: { layer: 'flood' } });
+      case 'floodList':
+        return navigation.navigate('Tabs', { screen: 'LayerMap', params: { layer: 'flood', view: 'list' } });
     }
   }
 

@@ -29,7 +29,7 @@ export function buildFloodHeadline(overview: readonly ProvinceOverview[], contex
     return {
       title: t(isCurrent ? 'home.headline.noFlooding' : 'home.headline.noRecentReadings'),
       detail: joinDetails([t('home.headline.nationwide'), formatReadingTime(readAt, context)]),
-      target: { kind: 'floodMap' },
+      target: { kind: 'floodList' },
     };
   }
 
@@ -46,6 +46,6 @@ export function buildFloodHeadline(overview: readonly ProvinceOverview[], contex
       formatReadingTime(readAt, context),
       staleCount > 0 && t('home.headline.notRecentlyUpdated', { staleCount }),
     ]),
-    target: isOneProvince ? { kind: 'province', provinceCode: worstFlood.province.code } : { kind: 'floodMap' },
+    target: isOneProvince ? { kind: 'province', provinceCode: worstFlood.province.code } : { kind: 'floodList' },
   };
 }

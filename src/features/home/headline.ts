@@ -1,5 +1,5 @@
 export type HeadlineTarget =
-  { kind: 'point'; pointId: string } | { kind: 'province'; provinceCode: string } | { kind: 'floodMap' };
+  { kind: 'point'; pointId: string } | { kind: 'province'; provinceCode: string } | { kind: 'floodList' };
 
 export interface Headline {
   title: string;
