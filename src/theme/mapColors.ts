@@ -32,8 +32,8 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
   },
 };
 
-/** Signals and lighting have no live status, so their markers use no status colour. */
-export const INVENTORY_MARKER_COLORS = { primary: '#2F59D6', secondary: '#3D4A66' } as const;
+/** For points that are rated neither good nor bad, such as signals and lighting. */
+export const UNRATED_MARKER_COLORS = { primary: '#2F59D6', secondary: '#3D4A66' } as const;
 
 /** The outline and glyph of a marker image. */
 export const MARKER_FOREGROUND_COLOR = '#FFFFFF';

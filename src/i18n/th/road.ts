@@ -1,0 +1,47 @@
+import type { road as english } from '../en/road';
+
+export const road: typeof english = {
+  verdict: {
+    onRoad: {
+      impassable: 'ผ่านไม่ได้ที่ {{location}}',
+      flooded: 'น้ำท่วมที่ {{location}}',
+      staleImpassable: 'วัดครั้งล่าสุดผ่านไม่ได้ที่ {{location}}',
+      staleFlooded: 'วัดครั้งล่าสุดน้ำท่วมที่ {{location}}',
+      watch: 'เฝ้าระวังน้ำท่วมที่ {{location}}',
+    },
+    namedRoad: {
+      impassable: '{{roadNo}} ผ่านไม่ได้ที่ {{location}}',
+      flooded: '{{roadNo}} น้ำท่วมที่ {{location}}',
+      staleImpassable: '{{roadNo}} วัดครั้งล่าสุดผ่านไม่ได้ที่ {{location}}',
+      staleFlooded: '{{roadNo}} วัดครั้งล่าสุดน้ำท่วมที่ {{location}}',
+      watch: '{{roadNo}} เฝ้าระวังน้ำท่วมที่ {{location}}',
+    },
+    partlyUnknown: 'บางจุดไม่ทราบสถานะน้ำท่วม',
+    unknown: 'ไม่มีข้อมูลน้ำท่วมล่าสุด',
+    normal: 'ไม่มีรายงานน้ำท่วม',
+    noFloodPoints: 'ไม่มีจุดเฝ้าระวังน้ำท่วม',
+    noFloodPointsHint: 'หากมีน้ำท่วมบริเวณนี้ แอปจะไม่มีข้อมูล',
+    notLoaded: 'ไม่ทราบสถานะน้ำท่วม',
+    notLoadedHint: 'ยังโหลดข้อมูลน้ำท่วมไม่ได้',
+    allNormal_one: 'จุดเฝ้าระวัง {{count, number}} จุด ปกติ',
+    allNormal_other: 'จุดเฝ้าระวังปกติทั้ง {{count, number}} จุด',
+    others: 'จุดอื่น: {{counts}}',
+    count: {
+      impassable: 'ผ่านไม่ได้ {{count, number}} จุด',
+      flooded: 'น้ำท่วม {{count, number}} จุด',
+      staleImpassable: 'ผ่านไม่ได้เมื่อวัดครั้งล่าสุด {{count, number}} จุด',
+      staleFlooded: 'ท่วมเมื่อวัดครั้งล่าสุด {{count, number}} จุด',
+      watch: 'เฝ้าระวัง {{count, number}} จุด',
+      unknown: 'ไม่มีข้อมูลล่าสุด {{count, number}} จุด',
+      normal: 'ปกติ {{count, number}} จุด',
+    },
+  },
+  provinceTitle: 'จังหวัด',
+  worstFirst: 'จุดที่มีปัญหาขึ้นก่อน',
+  emptyRoad: 'ถนนสายนี้ยังไม่มีจุดข้อมูล',
+  emptyProvince: 'จังหวัดนี้ยังไม่มีจุดข้อมูล',
+  notFound: 'ไม่พบถนนสายนี้',
+  notFoundHint: 'ตรวจสอบหมายเลขถนน หรือลองค้นหา',
+  showAllLayers: 'ดูทุกประเภท',
+  partialList: 'โหลดบางจุดไม่ได้ จุดที่เหลือจะแสดงเมื่อเชื่อมต่อได้อีกครั้ง',
+};

@@ -1,0 +1,85 @@
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+
+import type { MapRegion } from '../../../lib/region';
+import { useTheme } from '../../../theme';
+import type { MapMarker, MapViewProps } from '../map';
+import { MAP_STYLES } from './mapStyle';
+
+const CAMERA_ANIMATION_MS = 350;
+const MIN_ZOOM_LEVEL = 4;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+const PhoneMarker = memo(
+  function PhoneMarker({ marker }: { marker: MapMarker }): ReactElement {
+    const { key, lat, lng, label, graphic, zIndex } = marker;
+    return (
+      <Marker
+        identifier={key}
+        coordinate={{ latitude: lat, longitude: lng }}
+        anchor={CENTER_ANCHOR}
+        zIndex={zIndex}
+        accessibilityLabel={label}
+        tracksViewChanges={false}
+        icon={'image' in graphic ? graphic.image : undefined}
+      >
+        {'view' in graphic ? graphic.view : null}
+      </Marker>
+    );
+  },
+  // The key identifies the graphic, so a pan updates only the markers that enter the viewport.
+  ({ marker: previous }, { marker: next }) =>
+    previous.lat === next.lat && previous.lng === next.lng && previous.label === next.label,
+);
+
+/** Google Maps on both platforms. */
+export function PhoneMapView(props: MapViewProps): ReactElement {
+  const { label, initialRegion, targetRegion, bottomInset, isAnimated, markers } = props;
+  const { scheme, colors } = useTheme();
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+  // On Android, moving the camera or setting the padding throws until the map is both ready and laid out.
+  const isCameraAvailable = isReady && hasLayout;
+
+  const moveCamera = useEffectEvent((region: MapRegion) => {
+    mapRef.current?.animateToRegion(region, isAnimated ? CAMERA_ANIMATION_MS : 0);
+  });
+  useEffect(() => {
+    if (isCameraAvailable && targetRegion) moveCamera(targetRegion);
+  }, [isCameraAvailable, targetRegion]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
+      accessibilityLabel={label}
+      initialRegion={initialRegion}
+      userInterfaceStyle="light"
+      customMapStyle={MAP_STYLES[scheme]}
+      mapPadding={isCameraAvailable ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      minZoomLevel={MIN_ZOOM_LEVEL}
+      showsUserLocation={false}
+      showsMyLocationButton={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0 && nativeEvent.layout.height > 0)}
+      onRegionChangeComplete={(region) => props.onRegionChange(region)}
+      onMarkerPress={({ nativeEvent }) => props.onMarkerPress(nativeEvent.id)}
+      onPress={({ nativeEvent }) => {
+        // A marker's press event also bubbles to the map.
+        if (nativeEvent.action !== 'marker-press') props.onMapPress();
+      }}
+    >
+      {markers.map((marker) => (
+        <PhoneMarker key={marker.key} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
