@@ -1,0 +1,138 @@
+package api
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"kilopost/internal/cache"
+	"kilopost/internal/contract"
+	"kilopost/internal/events"
+	"kilopost/internal/store"
+)
+
+const (
+	// staffCacheLifetime bounds the age of a list while change notifications are not arriving.
+	staffCacheLifetime = 10 * time.Second
+
+	maxStaffResponseBytes = 16 << 20
+	maxStaffRowBytes      = 64 << 20
+)
+
+// The kinds of change that invalidate a list.
+var (
+	deviceListKinds = []contract.ChangeKind{contract.ChangeKindSites, contract.ChangeKindEquipment, contract.ChangeKindCameras}
+	cameraListKinds = []contract.ChangeKind{contract.ChangeKindSites, contract.ChangeKindCameras}
+
+	changeKindsByListPath = map[string][]contract.ChangeKind{
+		"/staff/home": deviceListKinds,
+		"/systems":    deviceListKinds,
+		"/sites":      deviceListKinds,
+		"/cameras":    cameraListKinds,
+		"/alerts":     append([]contract.ChangeKind{contract.ChangeKindAlerts}, deviceListKinds...),
+	}
+)
+
+// errUncacheableResponse accompanies a problem response, which is sent but not stored.
+var errUncacheableResponse = errors.New("response status is not 200")
+
+// staffCache holds staff lists until their data changes. One change makes every phone of an area refetch at once, and
+// a national list costs tens of milliseconds to build. Every key includes the areas that the query was filtered by,
+// and authentication is never cached.
+type staffCache struct {
+	responses  *revisionCache[*bufferedResponse]
+	siteRows   *revisionCache[searchableRows[store.ListSitesRow]]
+	cameraRows *revisionCache[searchableRows[store.ListCamerasRow]]
+}
+
+func newStaffCache(hub *events.Hub, now func() time.Time) staffCache {
+	return staffCache{
+		responses:  newRevisionCache[*bufferedResponse](maxStaffResponseBytes, hub, now),
+		siteRows:   newRevisionCache[searchableRows[store.ListSitesRow]](maxStaffRowBytes, hub, now),
+		cameraRows: newRevisionCache[searchableRows[store.ListCamerasRow]](maxStaffRowBytes, hub, now),
+	}
+}
+
+// cacheStaffLists serves the encoded staff lists from the cache. It must run after authentication.
+func (s *Server) cacheStaffLists(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		kinds, isList := changeKindsByListPath[r.URL.Path]
+		if !isList {
+			next.ServeHTTP(w, r)
+			return
+		}
+		isGzip := isGzipAccepted(r)
+		key := fmt.Sprintf("%q %t %s", r.URL.RequestURI(), isGzip, s.describeAudience(r))
+		response, err := s.staffCache.responses.getOrLoad(r.Context(), key, kinds, func(ctx context.Context) (*bufferedResponse, int, error) {
+			response := recordResponse(s.recoverPanics(next), r.WithContext(ctx))
+			if response.status != http.StatusOK {
+				return response, 0, errUncacheableResponse
+			}
+			if isGzip {
+				response.compressBody(perRequestCompressor)
+			}
+			return response, cap(response.body), nil
+		})
+		if response == nil {
+			s.writeError(w, r, err)
+			return
+		}
+		response.writeTo(w, r)
+	})
+}
+
+// describeAudience returns everything about the caller that a list's content depends on.
+func (s *Server) describeAudience(r *http.Request) string {
+	principal := getPrincipal(r.Context())
+	switch {
+	case r.URL.Path == "/cameras":
+		return fmt.Sprintf("%q %s %s", principal.AreaCodes, principal.SessionID, s.auth.NewMediaSigner(principal).ExpiresAt)
+	case r.URL.Path == "/sites" && r.URL.Query().Get("scope") == string(contract.ListSitesParamsScopeAll):
+		return ""
+	default:
+		return fmt.Sprintf("%q", principal.AreaCodes)
+	}
+}
+
+// revisionCache holds one value per key, until the hub reports a change of the data that it was loaded from.
+type revisionCache[V any] struct {
+	hub     *events.Hub
+	now     func() time.Time
+	entries *cache.Cache[revisionedValue[V]]
+}
+
+type revisionedValue[V any] struct {
+	value    V
+	revision uint64
+}
+
+func newRevisionCache[V any](maxBytes int64, hub *events.Hub, now func() time.Time) *revisionCache[V] {
+	return &revisionCache[V]{hub: hub, now: now, entries: cache.New[revisionedValue[V]](maxBytes, now)}
+}
+
+// getOrLoad returns a value that includes every change of kinds that the hub has reported before this call.
+// Concurrent callers share one load, so its context has the values of ctx but a deadline of its own.
+func (c *revisionCache[V]) getOrLoad(
+	ctx context.Context, key string, kinds []contract.ChangeKind, load func(context.Context) (value V, sizeBytes int, err error),
+) (V, error) {
+	minRevision := c.hub.GetRevision(kinds...)
+	for {
+		stored, err := c.entries.GetOrLoad(ctx, key, func() (cache.Entry[revisionedValue[V]], error) {
+			loadCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
+			defer cancel()
+			revision := c.hub.GetRevision(kinds...)
+			value, sizeBytes, err := load(loadCtx)
+			return cache.Entry[revisionedValue[V]]{
+				Value:     revisionedValue[V]{value: value, revision: revision},
+				SizeBytes: int64(sizeBytes),
+				ExpiresAt: c.now().Add(staffCacheLifetime),
+			}, err
+		})
+		if err != nil || stored.revision >= minRevision {
+			return stored.value, err
+		}
+		c.entries.Remove(key)
+	}
+}
