@@ -7,8 +7,9 @@ import { queryKeys } from '../services/cache/queryKeys';
 import { isDefinitiveFailure, useResource, type Resource } from './useResource';
 import { useServices } from './useServices';
 
-/** Starts from the most recent copy of the point in a pin or any cached response. */
-export function usePoint(pointId: string): Resource<Point> {
+/** Starts from the most recent copy of the point in a pin or any cached response. A null id disables the request. */
+export function usePoint(optionalPointId: string | null): Resource<Point> {
+  const pointId = optionalPointId ?? '';
   const { apiClient, pinStore } = useServices();
   const queryClient = useQueryClient();
   const cachedCopy = useMemo(
@@ -18,6 +19,7 @@ export function usePoint(pointId: string): Resource<Point> {
 
   const resource = useResource<Point>({
     queryKey: queryKeys.point(pointId),
+    enabled: optionalPointId !== null,
     async queryFn({ queryKey, signal }) {
       const payload = await apiClient.fetchPublic(
         (client, init) => client.GET('/points/{id}', { ...init, params: { path: { id: pointId } } }),

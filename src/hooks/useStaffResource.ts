@@ -42,11 +42,11 @@ export function useStaffResource<Value, Selection = Value>(
 }
 
 /** Returns a function that refetches the named staff resources, or all of them without an argument. */
-export function useInvalidateStaffQueries(): (names?: readonly StaffResourceName[]) => void {
+export function useInvalidateStaffQueries(): (names?: readonly StaffResourceName[]) => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(
     (names) =>
-      void queryClient.invalidateQueries({
+      queryClient.invalidateQueries({
         queryKey: queryKeys.staffResources,
         predicate: ({ queryKey: [, , name] }) => !names || names.includes(name as StaffResourceName),
       }),

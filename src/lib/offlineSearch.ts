@@ -14,7 +14,7 @@ export interface OfflineSearchIndex {
   places: SearchEntry<Point>[];
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .replace(/[\s.]/g, '')

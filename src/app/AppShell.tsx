@@ -1,0 +1,51 @@
+import { useLocales } from 'expo-localization';
+import type { i18n as I18n } from 'i18next';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { ToastHost } from '../components/ui';
+import { ProvinceDirectoryContext, useProvinceDirectoryQuery } from '../hooks/useOverview';
+import { usePreferenceStore } from '../hooks/useStores';
+import type { Language } from '../i18n';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { ThemeProvider, type ColorScheme } from '../theme';
+import { CrashBoundary } from './CrashBoundary';
+import { useDeviceEvents } from './useDeviceEvents';
+
+function usePreferredLanguage(): Language {
+  const preference = usePreferenceStore((state) => state.language);
+  const supportedLocale = useLocales().find(({ languageCode }) => languageCode === 'th' || languageCode === 'en');
+  if (preference !== 'system') return preference;
+  return supportedLocale?.languageCode === 'th' ? 'th' : 'en';
+}
+
+function usePreferredScheme(): ColorScheme {
+  const preference = usePreferenceStore((state) => state.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return preference === 'system' ? systemScheme : preference;
+}
+
+/** The part of the app that depends on the loaded services. */
+export function AppShell({ i18n }: { i18n: I18n }): ReactElement {
+  const language = usePreferredLanguage();
+  const scheme = usePreferredScheme();
+  const provinces = useProvinceDirectoryQuery();
+  useDeviceEvents();
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider scheme={scheme}>
+        <ProvinceDirectoryContext value={provinces}>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+        </ProvinceDirectoryContext>
+        <ToastHost />
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}
