@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAppConfig } from '../../hooks/useServices';
+import { toEpochMs } from '../../lib/time';
+import type { Camera } from '../../services/api/types';
+import { useTheme } from '../../theme';
+import { CameraStill } from './CameraStill';
+import { StreamPlayer } from './player/StreamPlayer';
+import type { CameraPlayback } from './useCameraPlayback';
+
+interface CameraMediaProps {
+  camera: Camera;
+  playback: CameraPlayback;
+}
+
+/** The video or the last image, filling the parent without being cropped. */
+export function CameraMedia({ camera, playback }: CameraMediaProps): ReactElement {
+  const { apiUrl } = useAppConfig();
+  const { colors } = useTheme();
+  const { state, description, hasPlayer, setPhase } = playback;
+
+  return (
+    <View aria-hidden style={styles.media}>
+      {/* The player page is transparent until its first frame covers this. */}
+      {hasPlayer && state === 'connecting' && (
+        <ActivityIndicator color={colors.onHeaderSecondary} style={StyleSheet.absoluteFill} />
+      )}
+      {hasPlayer && (
+        <StreamPlayer
+          url={`${apiUrl}${camera.streamUrl}`}
+          expiresAt={toEpochMs(camera.mediaExpiresAt)}
+          onPhaseChange={setPhase}
+        />
+      )}
+      {description.hasStill && <CameraStill key={camera.lastImageAt} url={`${apiUrl}${camera.lastImageUrl}`} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  media: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+/** Keeps white text at a contrast of 4.5 or more over a white image. */
+const DIMMED_OPACITY = 0.4;
+
+/**
+ * The last image of a camera, dimmed and never cached. The token in `url` changes with refetches of the camera list,
+ * so a newer URL is used only after a failure. Give each image its own `key`.
+ */
+export function CameraStill({ url }: { url: string }): ReactElement {
+  const [shownUrl, setShownUrl] = useState(url);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed && url !== shownUrl) {
+    setShownUrl(url);
+    setHasFailed(false);
+  }
+
+  return (
+    <Image
+      testID="camera-still"
+      source={{ uri: shownUrl }}
+      accessibilityLabel=""
+      cachePolicy="none"
+      contentFit="contain"
+      onError={() => setHasFailed(true)}
+      style={styles.image}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1, opacity: DIMMED_OPACITY },
+});

@@ -1,0 +1,43 @@
+import type { cameras as english } from '../en/cameras';
+
+export const cameras: typeof english = {
+  state: {
+    connecting: 'กำลังเชื่อมต่อ',
+    live: 'LIVE',
+    offline: 'OFFLINE',
+    tapToPlay: 'แตะเพื่อเล่น',
+    noVideo: 'ไม่มีวิดีโอ',
+  },
+  lastImage: 'ภาพล่าสุด {{time}}',
+  lastImageUndated: 'ภาพล่าสุด ไม่ทราบเวลา',
+  offlineSince: 'ตั้งแต่ {{time}}',
+  position: '{{index, number}} จาก {{total, number}}',
+  wall: {
+    search: 'หมายเลขหรือชื่อถนน',
+    size: 'จำนวนกล้องต่อหน้า',
+    onlineCount: 'ออนไลน์ {{online, number}} จาก {{total, number}}',
+    range: '{{first, number}}–{{last, number}} จาก {{total, number}}',
+    previousPage: 'หน้าก่อน',
+    nextPage: 'หน้าถัดไป',
+    roads: 'ถนนที่มีกล้อง',
+    otherRoads: 'ถนนอื่นในพื้นที่ของคุณ',
+    cameraCount_one: 'กล้อง {{count}} ตัว',
+    cameraCount_other: 'กล้อง {{count, number}} ตัว',
+    offlineCount: 'ออฟไลน์ {{count, number}}',
+    allOnline: 'ออนไลน์ทั้งหมด',
+    noMatch: 'ไม่พบกล้องบนถนนที่ตรงกับ “{{text}}”',
+    showAll: 'ดูกล้องทั้งหมด',
+    empty: 'ไม่มีกล้องในพื้นที่ของคุณ',
+    openSystems: 'ดูระบบอื่น',
+  },
+  viewer: {
+    title: 'กล้อง',
+    previous: 'กล้องก่อนหน้า',
+    next: 'กล้องถัดไป',
+    zoomIn: 'ซูมเข้า',
+    zoomOut: 'ซูมออก',
+    openSite: 'รายละเอียดจุดติดตั้ง',
+    missing: 'ไม่มีกล้องนี้ในระบบแล้ว',
+    close: 'กลับไปหน้ากล้อง',
+  },
+};
