@@ -4,8 +4,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyCount } from '../../lib/countByKey';
 import { formatNumber } from '../../lib/format';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
-import { BottomSheet, Icon, Touchable, Typography } from '../ui';
-import { Chip } from './Chip';
+import { Chip, BottomSheet, Icon, Touchable, Typography } from '../ui';
 
 interface FilterMenuProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Chip } from '../ui';
 import { formatNumber } from '../../lib/format';
-import { Chip } from './Chip';
 
 interface ToggleChipProps {
   label: string;

@@ -12,7 +12,7 @@ import type { Site } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { filterSites, type SiteFilter } from './siteFilter';
 
-const STATUS_CHOICES = [null, 'faulty', 'online'] as const;
+const STATUS_CHOICES = ['all', 'faulty', 'online'] as const;
 
 interface SiteFiltersProps {
   sites: readonly Site[];
@@ -40,7 +40,7 @@ export function SiteFilters({ sites, filter, onChange }: SiteFiltersProps): Reac
         label={t('staff.filter.status')}
         options={counts.statuses.map(({ status, count }) => ({
           value: status,
-          label: `${status ? t(`staff.siteStatus.${status}`) : t('common.all')} (${formatNumber(count)})`,
+          label: `${status === 'all' ? t('common.all') : t(`staff.siteStatus.${status}`)} (${formatNumber(count)})`,
         }))}
         value={filter.status}
         onChange={(status) => onChange({ ...filter, status })}

@@ -1,17 +1,17 @@
 import type { Site, SiteStatus } from '../../services/api/types';
 
 export interface SiteFilter {
-  status: SiteStatus | null;
+  status: SiteStatus | 'all';
   roadNo: string | null;
   province: string | null;
 }
 
-export const EMPTY_SITE_FILTER: SiteFilter = { status: null, roadNo: null, province: null };
+export const EMPTY_SITE_FILTER: SiteFilter = { status: 'all', roadNo: null, province: null };
 
 export function filterSites(sites: readonly Site[], { status, roadNo, province }: SiteFilter): Site[] {
   return sites.filter(
     (site) =>
-      (status === null || site.status === status) &&
+      (status === 'all' || site.status === status) &&
       (roadNo === null || site.roadNo === roadNo) &&
       (province === null || site.province === province),
   );
