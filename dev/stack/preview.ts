@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 
 import { listenOnPort, type HttpService } from './network';
-import { EXPO_CLI_PATH, runCommand } from './processes';
+import { EXPO_CLI_PATH, PROJECT_DIRECTORY, runCommand } from './processes';
 
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',
@@ -15,13 +15,10 @@ const CONTENT_TYPES: Record<string, string> = {
 
 /** Builds the preview as static files. A page supplies the API address at run time, in `window.KILOPOST_API_URL`. */
 export function exportPreview(outputDirectory: string): Promise<void> {
-  return runCommand(
-    process.execPath,
-    [EXPO_CLI_PATH, 'export', 'dev/preview', '--platform', 'web', '--output-dir', outputDirectory],
-    {
-      environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_HOTLINE: '1146' },
-    },
-  );
+  return runCommand(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    workingDirectory: path.join(PROJECT_DIRECTORY, 'dev/preview'),
+    environment: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_HOTLINE: '1146' },
+  });
 }
 
 /** Serves an exported preview on a free port. A path that names no file is a deep link, and gets the page. */
