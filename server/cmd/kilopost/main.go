@@ -44,7 +44,7 @@ func main() {
 
 func runCommand(ctx context.Context, arguments []string, output io.Writer) error {
 	if len(arguments) == 0 {
-		return errors.New("a command is required\n\n" + usage)
+		return errors.New("a command is required: migrate, serve or import; see `kilopost --help`")
 	}
 	switch command := arguments[0]; command {
 	case "migrate":

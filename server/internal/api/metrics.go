@@ -34,7 +34,7 @@ func newMetrics(server *Server) *metrics {
 		factory.NewGaugeFunc(prometheus.GaugeOpts{Name: name, Help: help}, getValue)
 	}
 	addGauge("kilopost_response_cache_bytes", "Size of the response cache.",
-		func() float64 { return float64(server.responseCache.getSizeBytes()) })
+		func() float64 { return float64(server.responseCache.GetSizeBytes()) })
 	addGauge("kilopost_media_cache_bytes", "Size of the video cache.",
 		func() float64 { return float64(server.relay.CacheSizeBytes()) })
 	addGauge("kilopost_database_connections_in_use", "Pool connections that are running a query.",

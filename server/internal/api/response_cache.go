@@ -2,53 +2,29 @@ package api
 
 import (
 	"context"
-	"fmt"
-	"math"
 	"net/http"
+	"strconv"
 	"strings"
-	"sync"
+	"time"
 
-	"github.com/hashicorp/golang-lru/v2/simplelru"
-	"golang.org/x/sync/singleflight"
+	"kilopost/internal/cache"
 )
 
 const (
 	maxResponseCacheBytes = 16 << 20
 	maxCachedQueryBytes   = 1024
-	// cacheEntryOverheadBytes approximates an entry's headers and bookkeeping, so that empty lists count too.
-	cacheEntryOverheadBytes = 1024
+	// responseHeaderBytes approximates the memory of a stored response's headers.
+	responseHeaderBytes = 768
+	// responseCacheLifetime only frees memory; the snapshot version decides whether an entry is current.
+	responseCacheLifetime = 10 * time.Minute
 )
 
-type cacheKey struct {
-	path, query string
-	isGzip      bool
+type snapshotResponse struct {
+	*bufferedResponse
+	snapshotVersion uint64
 }
 
-type cacheEntry struct {
-	// version identifies the data that the response was built from.
-	version   uint64
-	response  *bufferedResponse
-	sizeBytes int
-}
-
-// responseCache holds encoded responses up to a total size, and evicts the least recently used.
-type responseCache struct {
-	maxBytes int
-	builds   singleflight.Group
-
-	mutex     sync.Mutex
-	entries   *simplelru.LRU[cacheKey, cacheEntry]
-	sizeBytes int
-}
-
-func newResponseCache(maxBytes int) *responseCache {
-	cache := &responseCache{maxBytes: maxBytes}
-	// The constructor fails only for an entry limit below 1.
-	cache.entries, _ = simplelru.NewLRU(math.MaxInt, func(_ cacheKey, entry cacheEntry) { cache.sizeBytes -= entry.sizeBytes })
-	return cache
-}
-
-// cacheSharedResponses serves the snapshot responses that many users share from the cache.
+// cacheSharedResponses encodes and compresses the snapshot responses that many users share only once.
 func (s *Server) cacheSharedResponses(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		snapshot := s.catalog.GetSnapshot()
@@ -56,17 +32,27 @@ func (s *Server) cacheSharedResponses(next http.Handler) http.Handler {
 			next.ServeHTTP(w, r)
 			return
 		}
-		key := cacheKey{path: r.URL.Path, query: r.URL.RawQuery, isGzip: isGzipAccepted(r)}
-		response, isHit := s.responseCache.getResponse(key, snapshot.Version, func() *bufferedResponse {
-			// Other clients wait for this response, so it must not depend on this client's headers or connection.
-			unconditional := r.WithContext(context.WithoutCancel(r.Context()))
-			unconditional.Header = http.Header{}
-			return recordResponse(next, unconditional)
-		})
-		if isHit {
+		key := strconv.FormatBool(isGzipAccepted(r)) + r.URL.Path + "?" + r.URL.RawQuery
+		stored, isStored := s.responseCache.Get(key)
+		if isStored && stored.snapshotVersion >= snapshot.Version {
 			s.metrics.cacheHits.Inc()
+			stored.writeTo(w, r)
+			return
 		}
-		response.writeTo(w, r)
+
+		s.responseCache.Remove(key)
+		// An error is either errUncacheableResponse, which comes with its response, or the client's departure.
+		response, _ := s.responseCache.GetOrLoad(r.Context(), key, func() (cache.Entry[snapshotResponse], error) {
+			built, err := buildSharedResponse(next, r, stored.bufferedResponse)
+			return cache.Entry[snapshotResponse]{
+				Value:     snapshotResponse{built, snapshot.Version},
+				SizeBytes: int64(cap(built.body) + responseHeaderBytes),
+				ExpiresAt: s.now().Add(responseCacheLifetime),
+			}, err
+		})
+		if response.bufferedResponse != nil {
+			response.writeTo(w, r)
+		}
 	})
 }
 
@@ -76,55 +62,20 @@ func isSharedRequest(r *http.Request) bool {
 	return isSharedPath && r.Method == http.MethodGet && r.URL.RawPath == "" && len(r.URL.RawQuery) <= maxCachedQueryBytes
 }
 
-// getResponse returns the response for key as of version or later. On a miss, concurrent callers share one call of
-// build, which returns an uncompressed response. Only status 200 is stored. The caller must not modify the result.
-func (c *responseCache) getResponse(key cacheKey, version uint64, build func() *bufferedResponse) (response *bufferedResponse, isHit bool) {
-	previous, isStored := c.findEntry(key)
-	if isStored && previous.version >= version {
-		return previous.response, true
+// buildSharedResponse returns previous, which may be nil, when the content is still the same. A new reading changes
+// few responses, so most are not compressed again.
+func buildSharedResponse(handler http.Handler, r *http.Request, previous *bufferedResponse) (*bufferedResponse, error) {
+	// Other clients wait for this response, so it must not depend on this client's headers or connection.
+	unconditional := r.WithContext(context.WithoutCancel(r.Context()))
+	unconditional.Header = http.Header{}
+	response := recordResponse(handler, unconditional)
+	switch {
+	case response.status != http.StatusOK:
+		return response, errUncacheableResponse
+	case previous != nil && previous.header.Get("Etag") == response.header.Get("Etag"):
+		return previous, nil
+	case isGzipAccepted(r):
+		response.compressBody(cachedCompressor)
 	}
-	isHit = true
-	shared, _, _ := c.builds.Do(fmt.Sprintf("%#v %d", key, version), func() (any, error) {
-		isHit = false
-		built := build()
-		if built.status != http.StatusOK {
-			return built, nil
-		}
-		// A new reading changes few responses. The rest keep their compressed form.
-		if etag := built.header.Get("Etag"); isStored && etag != "" && etag == previous.response.header.Get("Etag") {
-			built = previous.response
-		} else if key.isGzip {
-			built.compressBody(cachedCompressor)
-		}
-		c.storeEntry(key, version, built)
-		return built, nil
-	})
-	return shared.(*bufferedResponse), isHit
-}
-
-func (c *responseCache) findEntry(key cacheKey) (cacheEntry, bool) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	return c.entries.Get(key)
-}
-
-func (c *responseCache) storeEntry(key cacheKey, version uint64, response *bufferedResponse) {
-	sizeBytes := cap(response.body) + len(key.query) + cacheEntryOverheadBytes
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.entries.Remove(key)
-	if sizeBytes > c.maxBytes/2 {
-		return
-	}
-	c.entries.Add(key, cacheEntry{version: version, response: response, sizeBytes: sizeBytes})
-	c.sizeBytes += sizeBytes
-	for c.sizeBytes > c.maxBytes {
-		c.entries.RemoveOldest()
-	}
-}
-
-func (c *responseCache) getSizeBytes() int {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	return c.sizeBytes
+	return response, nil
 }

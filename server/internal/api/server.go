@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"kilopost/internal/auth"
+	"kilopost/internal/cache"
 	"kilopost/internal/catalog"
 	"kilopost/internal/contract"
 	"kilopost/internal/events"
@@ -42,7 +43,7 @@ type Server struct {
 	hub     *events.Hub
 	relay   *media.Relay
 
-	responseCache *responseCache
+	responseCache *cache.Cache[snapshotResponse]
 	staffCache    staffCache
 	metrics       *metrics
 	handler       http.Handler
@@ -67,7 +68,7 @@ func NewServer(options Options) (*Server, error) {
 		auth:          auth.NewService(queries, options.TokenSecret, options.Now),
 		hub:           events.NewHub(),
 		relay:         relay,
-		responseCache: newResponseCache(maxResponseCacheBytes),
+		responseCache: cache.New[snapshotResponse](maxResponseCacheBytes, options.Now),
 	}
 	server.staffCache = newStaffCache(server.hub, options.Now)
 	server.metrics = newMetrics(server)
