@@ -25,6 +25,8 @@ export function startHlsEngine(video: HTMLVideoElement, url: string, postEvent: 
     // A small tile takes the smallest variant, which spares the field link and the phone's data plan.
     capLevelToPlayerSize: true,
     backBufferLength: 0,
+    // Playback runs three segments behind the camera, and skips ahead when it falls six behind.
+    liveSyncDurationCount: 3,
     liveMaxLatencyDurationCount: 6,
     xhrSetup: (request, requestUrl) => request.open('GET', replaceToken(requestUrl, currentUrl)),
   });

@@ -1,5 +1,5 @@
 // The entry point of the player page. This directory runs in the web view, not in the app.
-import { isSupported as isMediaSourceSupported } from 'hls.js/light';
+import { Hls } from 'hls.js/light';
 
 import type { PlayerCommand, PlayerEvent } from '../protocol';
 import { startNativeEngine, type Engine } from './engine';
@@ -20,7 +20,7 @@ function handleCommand(message: Event): void {
   if (type === 'renew') {
     engine?.renewUrl(url);
   } else if (!engine) {
-    engine = (isMediaSourceSupported() ? startHlsEngine : startNativeEngine)(video, url, postEvent);
+    engine = (Hls.isSupported() ? startHlsEngine : startNativeEngine)(video, url, postEvent);
     watchVideo(video, engine, postEvent);
   }
 }
