@@ -9,6 +9,9 @@ import (
 
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
+
+	"kilopost/internal/store"
+	"kilopost/internal/store/storetest"
 )
 
 func listDatasetNames() []string {
@@ -69,6 +72,19 @@ func TestImportStoresEveryDataset(t *testing.T) {
 		}},
 	} {
 		require.Equal(t, testCase.expected, database.listValues(t, "concat_ws('|', "+testCase.columns+")", testCase.table))
+	}
+}
+
+func TestWriterRoleCanImportEveryDataset(t *testing.T) {
+	t.Parallel()
+	pool, err := store.NewPool(t.Context(), storetest.NewRoleURL(t, storetest.NewDatabase(t), storetest.WriterRole))
+	require.NoError(t, err)
+	defer pool.Close()
+	for _, target := range datasets {
+		options := Options{Dataset: target.name, Replace: !target.isReadings}
+		summary, err := Import(t.Context(), pool, newSource(readFixture(t, target.name)), options)
+		require.NoError(t, err, target.name)
+		require.Positive(t, summary.Added, target.name)
 	}
 }
 

@@ -97,8 +97,8 @@ func (j *job) refuseMassRemoval(ctx context.Context, scopeLabel, scopeCondition 
 	var scope string
 	var removalCount, storedCount int64
 	_, err = pgx.ForEachRow(rows, []any{&scope, &removalCount, &storedCount}, func() error {
-		refusals = append(refusals, fmt.Errorf("--replace would remove %d of the %d %s rows of %s; pass --force if the file is complete",
-			removalCount, storedCount, j.dataset.name, scope))
+		refusals = append(refusals, fmt.Errorf("--replace would remove %d of the %d rows of %s; pass --force if the file is complete",
+			removalCount, storedCount, scope))
 		return nil
 	})
 	if err != nil {

@@ -87,7 +87,7 @@ func TestReplaceGuardsEachLayerAgainstMislabelledRow(t *testing.T) {
 	database.requireImport(t, Options{Dataset: "points"}, pointHeader+lightingRows+buildRows(12, floodPointFormat))
 
 	_, err := database.runImport(t, Options{Dataset: "points", Replace: true}, pointHeader+lightingRows+"l101,flood,A,อย.1,TH-14,14.3,100.5")
-	require.EqualError(t, err, "--replace would remove 12 of the 12 points rows of layer flood; pass --force if the file is complete")
+	require.EqualError(t, err, "--replace would remove 12 of the 12 rows of layer flood; pass --force if the file is complete")
 	require.Empty(t, database.listValues(t, removedIDSQL, "points"))
 }
 

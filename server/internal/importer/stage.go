@@ -7,6 +7,7 @@ import (
 	"io"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -147,7 +148,12 @@ func (j *job) appendToRowErrors(err error) error {
 }
 
 func (j *job) loadParseContext(ctx context.Context) (*parseContext, error) {
-	state := &parseContext{timeParser: j.input.timeParser, columns: j.input.columns, provinceCodes: map[string]string{}}
+	state := &parseContext{
+		timeParser:    j.input.timeParser,
+		timeCache:     map[string]time.Time{},
+		provinceCodes: map[string]string{},
+		columns:       j.input.columns,
+	}
 	if err := j.transaction.QueryRow(ctx, `SELECT clock_timestamp()`).Scan(&state.now); err != nil {
 		return nil, err
 	}

@@ -20,15 +20,12 @@ const (
 	maxRoadNumberLength = 32
 	maxURLLength        = 2000
 	maxMetricMagnitude  = 1e12
-	maxClockSkew        = 10 * time.Minute
 )
 
 var (
 	latitudeRange  = numberRange{5, 21}
 	longitudeRange = numberRange{97, 106}
 	kilometerRange = numberRange{0, 2000}
-	bangkokZone    = time.FixedZone("ICT", 7*60*60)
-	earliestTime   = time.Date(2000, time.January, 1, 0, 0, 0, 0, bangkokZone)
 
 	knownMetrics = []string{
 		"vehicleCount", "incidentCount", "crossingCount", "overloadCount", "energyKwh",
@@ -40,6 +37,9 @@ var (
 // parseContext holds what a value is checked against.
 type parseContext struct {
 	timeParser cell.TimeParser
+	// timeCache holds valid times by their text. Readings repeat few times, and parsing one costs as much as the rest
+	// of its row.
+	timeCache map[string]time.Time
 	// now is the database's clock, which its triggers compare with too.
 	now time.Time
 	// provinceCodes is keyed by search.NormalizeProvince.
@@ -117,36 +117,6 @@ func parseMetricValue(state *parseContext, text string) (any, error) {
 
 func parseBoolean(_ *parseContext, text string) (any, error) {
 	return cell.ParseBoolean(text)
-}
-
-func parseTime(state *parseContext, text string) (any, error) {
-	return state.parsePastTime(text)
-}
-
-func parseHourStart(state *parseContext, text string) (any, error) {
-	hourStart, err := state.parsePastTime(text)
-	if err == nil && !hourStart.Truncate(time.Hour).Equal(hourStart) {
-		return nil, errors.New("must be the start of an hour at UTC+7")
-	}
-	return hourStart, err
-}
-
-func (state *parseContext) parsePastTime(text string) (time.Time, error) {
-	instant, err := state.timeParser.Parse(text)
-	switch {
-	case err != nil:
-		return time.Time{}, err
-	case instant.Before(earliestTime):
-		return time.Time{}, fmt.Errorf("must be in 2000 or later, but reads as %s", formatTime(instant))
-	case instant.After(state.now.Add(maxClockSkew)):
-		return time.Time{}, fmt.Errorf("must not be in the future, but reads as %s and the time is %s",
-			formatTime(instant), formatTime(state.now))
-	}
-	return instant, nil
-}
-
-func formatTime(instant time.Time) string {
-	return instant.In(bangkokZone).Format("2006-01-02 15:04-07:00")
 }
 
 func newTextParser(maxLength int) parseFunc {

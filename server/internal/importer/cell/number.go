@@ -14,6 +14,7 @@ var (
 	plainNumberPattern   = regexp.MustCompile(`^[+-]?(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?$`)
 	commaGroupedPattern  = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$`)
 	spaceGroupedPattern  = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?$`)
+	dotGroupedPattern    = regexp.MustCompile(`^[+-]?\d{1,3}(?:\.\d{3})+,\d+$`)
 	decimalCommaPattern  = regexp.MustCompile(`^[+-]?\d+,\d+$`)
 	ambiguousPattern     = regexp.MustCompile(`^[+-]?[1-9]\d{0,2},\d{3}$`)
 	kilometerPostPattern = regexp.MustCompile(`^(\d{1,4}) ?\+ ?(\d{3})$`)
@@ -77,6 +78,8 @@ func parseNumber(text string) (float64, error) {
 		text = strings.ReplaceAll(text, ",", "")
 	case spaceGroupedPattern.MatchString(text), decimalCommaPattern.MatchString(text):
 		text = strings.Replace(strings.ReplaceAll(text, " ", ""), ",", ".", 1)
+	case dotGroupedPattern.MatchString(text):
+		return 0, errors.New("must not group thousands with dots; a dot is always a decimal separator")
 	}
 	return parsePlainNumber(text)
 }

@@ -26,8 +26,13 @@ func TestParseDecimalRefusesAmbiguousComma(t *testing.T) {
 	}
 }
 
+func TestParseDecimalRefusesDotsAsThousandsSeparators(t *testing.T) {
+	_, err := ParseDecimal("1.250,5")
+	require.ErrorContains(t, err, "a dot is always a decimal separator")
+}
+
 func TestParseDecimalRefusesOtherText(t *testing.T) {
-	for _, text := range []string{"", "nan", "Inf", "0x10", "1_000", "1e999", "12 cm", "1.250,5", "1,25,0", "12 5", "(5)", "-"} {
+	for _, text := range []string{"", "nan", "Inf", "0x10", "1_000", "1e999", "12 cm", "1,25,0", "12 5", "(5)", "-"} {
 		_, err := ParseDecimal(text)
 		require.Error(t, err, text)
 	}

@@ -10,6 +10,7 @@ import (
 	"strings"
 	"unicode"
 
+	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/unicode/norm"
 
 	"kilopost/internal/search"
@@ -39,7 +40,7 @@ func NormalizeSpace(text string) string {
 
 // ParseText returns text with normalized white space, in Unicode NFC.
 func ParseText(text string) (string, error) {
-	text = NormalizeSpace(text)
+	text = strings.Map(restorePunctuation, NormalizeSpace(text))
 	switch {
 	case strings.ContainsFunc(text, unicode.IsControl):
 		return "", errors.New("must not contain control characters")
@@ -49,6 +50,15 @@ func ParseText(text string) (string, error) {
 		return "", errors.New("is a spreadsheet formula error")
 	}
 	return norm.NFC.String(text), nil
+}
+
+// restorePunctuation repairs the dashes and curly quotes of Windows-874 text that an earlier conversion turned
+// into C1 control characters, as in the agency's road names.
+func restorePunctuation(r rune) rune {
+	if r >= 0x80 && r <= 0x9f {
+		return charmap.Windows874.DecodeByte(byte(r))
+	}
+	return r
 }
 
 // ParseBoolean reads yes/no, true/false, their initials, 1/0 and ใช่/ไม่ใช่, in any letter case.

@@ -19,6 +19,12 @@ func TestParseTextNormalizesSpaceAndUnicode(t *testing.T) {
 	}
 }
 
+func TestParseTextRestoresLegacyPunctuation(t *testing.T) {
+	actual, err := ParseText("แยก \u0096 บ้านโพธิ์")
+	require.NoError(t, err)
+	require.Equal(t, "แยก – บ้านโพธิ์", actual)
+}
+
 func TestParseTextRefusesDamagedText(t *testing.T) {
 	for _, text := range []string{"a\x00b", "\x1b[31mred", "บ้าน\ufffd", "#REF!"} {
 		_, err := ParseText(text)

@@ -85,8 +85,8 @@ func (r *csvRecords) readRecord() (int, []string, error) {
 	r.input.N = maxRecordSize
 	fields, err := r.reader.Read()
 	if r.input.N == 0 {
-		return 0, nil, fmt.Errorf("the row after line %d is longer than %d MiB; look for an unclosed quote",
-			r.lastLine, maxRecordSize>>20)
+		return 0, nil, fmt.Errorf("a row at or after line %d is longer than %d MiB; look for an unclosed quote",
+			r.lastLine+1, maxRecordSize>>20)
 	}
 	if parseError, isParseError := errors.AsType[*csv.ParseError](err); isParseError {
 		if errors.Is(err, csv.ErrBareQuote) {

@@ -89,7 +89,7 @@ func TestOpenRefusesUnreadableInput(t *testing.T) {
 		"unclosed quote":      {"roadNo,name\nอย.1,\"open\nอย.2,x\n", "line 2: a quoted value is not closed"},
 		"bare quote":          {"roadNo,name\nอย.1,pipe 6\" wide\n", "line 2: has a quote inside an unquoted value"},
 		"unquoted separator":  {"roadNo,name\nอย.1,a,b\n", "line 2: has 3 fields, but the header has 2"},
-		"oversized row":       {"roadNo,name\nอย.1,a\nอย.2,\"" + strings.Repeat("x\n", maxRecordSize), "after line 2 is longer than 1 MiB"},
+		"oversized row":       {"roadNo,name\nอย.1,a\nอย.2,\"" + strings.Repeat("x\n", maxRecordSize), "after line 3 is longer than 1 MiB"},
 		"legacy workbook":     {"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "save it as XLSX or CSV"},
 		"truncated workbook":  {"PK\x03\x04rest", "open the file as an XLSX workbook"},
 		"header beyond limit": {strings.Repeat("title\n", maxHeaderLine) + plainCSV, "first 100 lines"},
