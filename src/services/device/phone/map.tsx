@@ -1,5 +1,5 @@
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { MapRegion } from '../../../lib/region';
@@ -10,6 +10,8 @@ import { MAP_STYLES } from './mapStyle';
 const CAMERA_ANIMATION_MS = 350;
 const MIN_ZOOM_LEVEL = 4;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Android's marker ignores `icon`, and on iOS `image` is drawn through a view. */
+const IMAGE_PROP_NAME = Platform.OS === 'ios' ? 'icon' : 'image';
 
 const PhoneMarker = memo(
   function PhoneMarker({ marker }: { marker: MapMarker }): ReactElement {
@@ -22,7 +24,7 @@ const PhoneMarker = memo(
         zIndex={zIndex}
         accessibilityLabel={label}
         tracksViewChanges={false}
-        icon={'image' in graphic ? graphic.image : undefined}
+        {...('image' in graphic && { [IMAGE_PROP_NAME]: graphic.image })}
       >
         {'view' in graphic ? graphic.view : null}
       </Marker>
