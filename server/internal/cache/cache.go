@@ -55,7 +55,7 @@ func (c *Cache[V]) GetOrLoad(ctx context.Context, key string, load func() (Entry
 		}
 		entry, err := load()
 		if err == nil {
-			c.setEntry(key, entry)
+			c.Set(key, entry)
 		}
 		return entry.Value, err
 	})
@@ -91,7 +91,8 @@ func (c *Cache[V]) GetSizeBytes() int64 {
 	return c.sizeBytes
 }
 
-func (c *Cache[V]) setEntry(key string, entry Entry[V]) {
+// Set stores entry under key, unless the entry alone exceeds the size limit.
+func (c *Cache[V]) Set(key string, entry Entry[V]) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 
