@@ -72,6 +72,7 @@ async function startBundler(
     [EXPO_CLI_PATH, 'start', ...expoArguments, '--port', String(port)],
     {
       environment: { EXPO_NO_TELEMETRY: '1', ...environment },
+      hasOwnProcessGroup: true,
       onLine: (line) => line.trim() && console.log(`[${name}] ${line}`),
     },
   );
@@ -141,4 +142,9 @@ async function runDev(): Promise<void> {
   console.log(`\nKilopost is running. Ctrl-C stops it.\n\n${summaryLines.filter(Boolean).join('\n')}\n`);
 }
 
-runScript(runDev);
+runScript(() =>
+  runDev().catch((error: unknown) => {
+    // A step that Ctrl-C interrupts is not a failure.
+    if (!isStopping) throw error;
+  }),
+);

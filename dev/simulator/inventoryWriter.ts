@@ -2,24 +2,11 @@ import { hashSync } from 'bcryptjs';
 import type { ClientBase } from 'pg';
 
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
-import { roundToDigits } from './curves';
 import type { Installation, Inventory, Point } from './model';
+import { locateKilometer } from './roadCourse';
 import { upsertRows, type Row } from './tables';
 
 const BCRYPT_COST = 8;
-const CURVE_WIDTH_FRACTION = 0.05;
-
-/** Only a road's end points are known, so its course is drawn as a shallow S between them. */
-function locateInstallation({ road, kilometer }: Installation): { lat: number; lng: number } {
-  const fraction = kilometer / road.lengthKm;
-  const latSpan = road.end[0] - road.start[0];
-  const lngSpan = road.end[1] - road.start[1];
-  const sideways = CURVE_WIDTH_FRACTION * Math.sin(2 * Math.PI * fraction);
-  return {
-    lat: roundToDigits(road.start[0] + latSpan * fraction + lngSpan * sideways, 5),
-    lng: roundToDigits(road.start[1] + lngSpan * fraction - latSpan * sideways, 5),
-  };
-}
 
 function createInstallationRow(installation: Installation): Row {
   return {
@@ -30,7 +17,7 @@ function createInstallationRow(installation: Installation): Row {
     province_code: installation.road.provinceCode,
     kilometer: installation.kilometer,
     removed_at: null,
-    ...locateInstallation(installation),
+    ...locateKilometer(installation.road, installation.kilometer),
   };
 }
 

@@ -2,7 +2,7 @@ import { floorToMultiple, MINUTE_MS } from './curves';
 import type { Device, Outage, Site } from './model';
 import { getRandomFraction, getRandomItem, getRandomNumber } from './random';
 
-export const STORM_CAMERA_COUNT = 40;
+const STORM_CAMERA_COUNT = 40;
 const STORM_AREA_CODE = 'A1';
 const STORM_SITE_INTERVAL_MS = MINUTE_MS;
 

@@ -65,8 +65,8 @@ const METRIC_MODELS: Record<string, MetricModel> = {
 const UNKNOWN_METRIC_MODEL: MetricModel = { isSummed: false, digitCount: 2, getValue: ({ noise }) => 3.8 + noise };
 
 /** Returns the hourly buckets that overlap `period`. A sum for the hour in progress covers only its elapsed part. */
-export function createSiteStatRows(site: Site, period: Period, historyMs = STATS_HISTORY_MS): Row[] {
-  const firstBucketMs = floorToMultiple(Math.max(period.fromMs, period.toMs - historyMs), HOUR_MS);
+export function createSiteStatRows(site: Site, period: Period): Row[] {
+  const firstBucketMs = floorToMultiple(Math.max(period.fromMs, period.toMs - STATS_HISTORY_MS), HOUR_MS);
   const scale = getRandomNumber(site.id, 0.6, 1.3);
   return listSampleTimes(firstBucketMs - HOUR_MS, period.toMs, HOUR_MS).flatMap((bucketStartMs) => {
     const hour = getBangkokHour(bucketStartMs);

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -18,25 +18,29 @@ export interface ProcessOptions {
   workingDirectory?: string;
   /** Receives each line of standard output and standard error. Without it, both are inherited. */
   onLine?: (line: string) => void;
+  /** Runs the child in its own process group, so that stopping it also stops the processes that it started. */
+  hasOwnProcessGroup?: boolean;
 }
 
 export interface RunningProcess {
   /** Resolves with the exit status, or with null when a signal ended the process. */
   exitStatus: Promise<number | null>;
+  /** Sends SIGTERM at once, and SIGKILL if the process outlasts the timeout. */
   stop(): Promise<void>;
 }
 
-const runningProcesses = new Map<ChildProcess, RunningProcess>();
-process.on('exit', () => runningProcesses.forEach((_, child) => child.kill()));
+const runningProcesses = new Set<RunningProcess>();
+process.on('exit', () => void stopAllProcesses());
 
 /** Starts a child process that ends with this one. */
 export async function startProcess(
   command: string,
   commandArguments: string[],
-  { environment, workingDirectory = PROJECT_DIRECTORY, onLine }: ProcessOptions = {},
+  { environment, workingDirectory = PROJECT_DIRECTORY, onLine, hasOwnProcessGroup }: ProcessOptions = {},
 ): Promise<RunningProcess> {
   const options: SpawnOptions = {
     cwd: workingDirectory,
+    detached: hasOwnProcessGroup,
     env: { ...process.env, ...environment },
     stdio: onLine ? ['ignore', 'pipe', 'pipe'] : ['ignore', 'inherit', 'inherit'],
   };
@@ -48,22 +52,34 @@ export async function startProcess(
     if (input && onLine) createInterface({ input }).on('line', onLine);
   }
   const exitStatus = once(child, 'close').then(([status]) => {
-    runningProcesses.delete(child);
+    runningProcesses.delete(runningProcess);
     return status as number | null;
   });
 
+  function sendSignal(signal: NodeJS.Signals): void {
+    if (!runningProcesses.has(runningProcess) || child.pid === undefined) return;
+    try {
+      process.kill(hasOwnProcessGroup ? -child.pid : child.pid, signal);
+    } catch (error) {
+      // ESRCH means that the process has already ended.
+      if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
+    }
+  }
+
   async function stop(): Promise<void> {
-    child.kill();
-    const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
+    sendSignal('SIGTERM');
+    const killTimer = setTimeout(() => sendSignal('SIGKILL'), STOP_TIMEOUT_MS);
     await exitStatus;
     clearTimeout(killTimer);
   }
-  runningProcesses.set(child, { exitStatus, stop });
-  return { exitStatus, stop };
+
+  const runningProcess = { exitStatus, stop };
+  runningProcesses.add(runningProcess);
+  return runningProcess;
 }
 
 export async function stopAllProcesses(): Promise<void> {
-  await Promise.all([...runningProcesses.values()].map(({ stop }) => stop()));
+  await Promise.all([...runningProcesses].map(({ stop }) => stop()));
 }
 
 /** Runs a command to completion. Its output is shown only if it fails, in the error's message. */

@@ -33,7 +33,8 @@ export function migrateDatabase(binaryPath: string, databaseUrl: string): Promis
 /** Runs `kilopost serve` on a free loopback port, and resolves once it is ready. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const startupLines: string[] = [];
-  let resolveAddress: ((address: string) => void) | undefined;
+  let isReady = false;
+  let resolveAddress: (address: string) => void;
   const listeningAddress = new Promise<string>((resolve) => (resolveAddress = resolve));
 
   const server = await startProcess(options.binaryPath, ['serve'], {
@@ -46,22 +47,22 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       LOG_LEVEL: undefined,
     },
     onLine(line) {
-      if (!resolveAddress) return options.onLogLine(line);
+      if (isReady) return options.onLogLine(line);
       startupLines.push(line);
       const address = LISTENING_LOG_PATTERN.exec(line)?.[1];
-      if (!address) return;
-      resolveAddress(address);
-      resolveAddress = undefined;
+      if (address) resolveAddress(address);
     },
   });
 
   const address = await Promise.race([listeningAddress, server.exitStatus]);
-  if (typeof address !== 'string')
+  if (typeof address !== 'string') {
     throw new SetupError(`kilopost serve exited with status ${address}: ${startupLines.join('\n')}`);
+  }
   const url = `http://${address}`;
-  await waitForUrl(`${url}/readyz`, READY_TIMEOUT_MS).catch(async (error: unknown) => {
+  await waitForUrl(`${url}/readyz`, READY_TIMEOUT_MS).catch(async (error: Error) => {
     await server.stop();
-    throw error;
+    throw new SetupError(`${error.message} Last log line: ${startupLines.at(-1)}`);
   });
+  isReady = true;
   return { ...server, url };
 }

@@ -15,3 +15,16 @@ it('stops every running process', async () => {
   await stopAllProcesses();
   expect(await Promise.all(children.map(({ exitStatus }) => exitStatus))).toEqual([null, null]);
 });
+
+it('stops the descendants of a process that has its own group', async () => {
+  let resolveStart: () => void;
+  const hasStarted = new Promise<void>((resolve) => (resolveStart = resolve));
+  // The descendant holds the output pipe, so the exit status arrives only once it has ended too.
+  const child = await startProcess('sh', ['-c', 'sleep 600 & echo started; wait'], {
+    hasOwnProcessGroup: true,
+    onLine: () => resolveStart(),
+  });
+  await hasStarted;
+  await child.stop();
+  expect(await child.exitStatus).toBeNull();
+});
