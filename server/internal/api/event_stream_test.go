@@ -21,7 +21,7 @@ const streamEnded contract.ChangeKind = ""
 // openEventStream returns a stream whose first event has been read.
 func openEventStream(t *testing.T, server *testServer, session contract.Session) *bufio.Scanner {
 	t.Helper()
-	ctx, cancel := context.WithTimeout(t.Context(), waitTimeout)
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
 	t.Cleanup(cancel)
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, server.url+eventStreamPath, nil)
 	require.NoError(t, err)
@@ -71,6 +71,21 @@ func TestEventStreamNamesTheKindOfEachWriteAndTheRefetchHasIt(t *testing.T) {
 			require.Equal(t, testCase.kind, readChangeKind(t, stream))
 			require.Contains(t, string(server.get(t, testCase.path, withBearer(session.AccessToken)).body), "changed")
 		})
+	}
+}
+
+func TestOneWriteReachesTwoThousandStreams(t *testing.T) {
+	server, session := newStaffTestServer(t)
+	streams := make([]*bufio.Scanner, 2000)
+	for index := range streams {
+		streams[index] = openEventStream(t, server, session)
+	}
+
+	// The write to accounts makes every stream check its session first.
+	server.database.Exec(t, "UPDATE accounts SET display_name = 'changed'; UPDATE cameras SET online = true")
+
+	for _, stream := range streams {
+		require.Equal(t, contract.ChangeKindCameras, readChangeKind(t, stream))
 	}
 }
 

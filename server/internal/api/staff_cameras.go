@@ -1,7 +1,6 @@
 package api
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"net/url"
@@ -34,6 +33,10 @@ func (s *Server) ListAlerts(ctx context.Context, _ contract.ListAlertsRequestObj
 	}
 	alerts := make(contract.ListAlerts200JSONResponse, len(rows))
 	for index, row := range rows {
+		openedAt := row.OfflineSince
+		if row.IsStored {
+			openedAt = &row.OpenedAt
+		}
 		alerts[index] = contract.CameraAlert{
 			ID:                    row.ID,
 			CameraID:              row.CameraID,
@@ -43,7 +46,7 @@ func (s *Server) ListAlerts(ctx context.Context, _ contract.ListAlertsRequestObj
 			SiteNameEn:            row.SiteNameEn,
 			RoadNo:                row.RoadNo,
 			AreaCode:              row.AreaCode,
-			OpenedAt:              cmp.Or(row.OpenedAt, row.OfflineSince),
+			OpenedAt:              openedAt,
 			OfflineSince:          row.OfflineSince,
 			Severity:              int(row.Severity),
 			AcknowledgedOnWeb:     row.AcknowledgedOnWeb,

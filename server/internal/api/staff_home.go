@@ -14,10 +14,8 @@ import (
 // GetStaffHome returns the device counts and the faulty devices of the account's areas.
 func (s *Server) GetStaffHome(ctx context.Context, _ contract.GetStaffHomeRequestObject) (contract.GetStaffHomeResponseObject, error) {
 	var home contract.StaffHome
-	// One snapshot, so that the counts agree with the list.
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.pool, options, func(transaction pgx.Tx) (err error) {
-		home, err = loadStaffHome(ctx, s.queries.WithTx(transaction), getPrincipal(ctx).AreaCodes)
+	err := store.ReadDevices(ctx, s.pool, func(queries *store.Queries) (err error) {
+		home, err = loadStaffHome(ctx, queries, getPrincipal(ctx).AreaCodes)
 		return err
 	})
 	if err != nil {

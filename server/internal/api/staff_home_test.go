@@ -1,10 +1,13 @@
 package api
 
 import (
+	"context"
 	"testing"
 
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
+	"kilopost/internal/auth"
 	"kilopost/internal/contract"
 )
 
@@ -46,4 +49,30 @@ func TestGetStaffHomeIsEmptyForAnAccountWithoutAreasOnAnEmptyDatabase(t *testing
 	home := getStaffBody[contract.StaffHome](t, server, server.logIn(t, "engineer"), "/staff/home")
 
 	require.Equal(t, contract.StaffHome{AreaCodes: []string{}, FaultyDevices: []contract.FaultyDevice{}}, home)
+}
+
+func TestGetStaffHomeNeverSeesTheEmptyTableOfATruncateAndReload(t *testing.T) {
+	server, _ := newStaffTestServer(t)
+	writer, err := server.database.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = writer.Rollback(context.Background()) }()
+	_, err = writer.Exec(t.Context(), "CREATE TEMPORARY TABLE exported AS TABLE equipment; TRUNCATE equipment; INSERT INTO equipment TABLE exported")
+	require.NoError(t, err)
+	var response contract.GetStaffHomeResponseObject
+	var reader errgroup.Group
+	reader.Go(func() (err error) {
+		ctx := auth.WithPrincipal(t.Context(), auth.Principal{AreaCodes: []string{"A1"}})
+		response, err = server.api.GetStaffHome(ctx, contract.GetStaffHomeRequestObject{})
+		return err
+	})
+	require.Eventually(t, func() bool {
+		var isWaiting bool
+		err := writer.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_locks WHERE relation = 'equipment'::regclass AND NOT granted)").Scan(&isWaiting)
+		return err == nil && isWaiting
+	}, waitTimeout, pollInterval)
+
+	require.NoError(t, writer.Commit(t.Context()))
+
+	require.NoError(t, reader.Wait())
+	require.Equal(t, 1, response.(contract.GetStaffHome200JSONResponse).DeviceCounts.Fault)
 }

@@ -1,16 +1,13 @@
 -- name: ListSites :many
 SELECT sites.id, sites.system_type, sites.name, sites.name_en, sites.road_no, sites.province_code, sites.area_code,
     sites.kilometer, sites.lat, sites.lng, roads.name AS road_name, roads.name_en AS road_name_en,
-    coalesce(counts.device_count, 0)::integer AS device_count,
-    coalesce(counts.faulty_device_count, 0)::integer AS faulty_device_count
+    count(devices.site_id)::integer AS device_count,
+    (count(*) FILTER (WHERE devices.status <> 'online'))::integer AS faulty_device_count
 FROM sites
 LEFT JOIN roads ON roads.road_no = sites.road_no
-LEFT JOIN (
-    SELECT site_id, count(*) AS device_count, count(*) FILTER (WHERE status <> 'online') AS faulty_device_count
-    FROM devices
-    GROUP BY site_id
-) AS counts ON counts.site_id = sites.id
+LEFT JOIN devices ON devices.site_id = sites.id
 WHERE sites.removed_at IS NULL AND (@includes_all_areas::boolean OR sites.area_code = ANY(@area_codes::text[]))
+GROUP BY sites.id, roads.road_no
 ORDER BY sites.road_no COLLATE "C", sites.id COLLATE "C";
 
 -- name: GetSite :one
@@ -72,23 +69,24 @@ SELECT written_at FROM device_status_writes ORDER BY written_at DESC LIMIT 1;
 
 -- name: ListCameraAlerts :many
 -- One row per offline camera, with its newest alert of this outage or the default alert. A generated id contains a
--- slash, which a stored id cannot.
+-- slash, which a stored id cannot. sqlc cannot type a lateral column as nullable, so opened_at applies only if is_stored.
 SELECT coalesce(alert.id, 'camera/' || cameras.id)::text AS id, cameras.id AS camera_id, cameras.name AS camera_name,
-    cameras.offline_since, alert.opened_at,
+    cameras.offline_since,
+    (alert.id IS NOT NULL)::boolean AS is_stored, coalesce(alert.opened_at, 'epoch')::timestamptz AS opened_at,
     coalesce(alert.severity, 2)::integer AS severity,
     coalesce(alert.acknowledged_on_web, false)::boolean AS acknowledged_on_web,
     sites.id AS site_id, sites.name AS site_name, sites.name_en AS site_name_en, sites.road_no, sites.area_code,
     counts.device_count::integer AS site_device_count, counts.faulty_device_count::integer AS site_faulty_device_count
 FROM cameras
 JOIN sites ON sites.id = cameras.site_id
-LEFT JOIN camera_alerts AS alert ON alert.id = (
-    SELECT candidate.id
+LEFT JOIN LATERAL (
+    SELECT candidate.id, candidate.opened_at, candidate.severity, candidate.acknowledged_on_web
     FROM camera_alerts AS candidate
     WHERE candidate.camera_id = cameras.id
         AND candidate.opened_at >= coalesce(cameras.offline_since - interval '5 minutes', '-infinity')
     ORDER BY candidate.opened_at DESC, candidate.severity DESC, candidate.id
     LIMIT 1
-)
+) AS alert ON true
 CROSS JOIN LATERAL (
     SELECT count(*) AS device_count, count(*) FILTER (WHERE devices.status <> 'online') AS faulty_device_count
     FROM devices
