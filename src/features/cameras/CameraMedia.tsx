@@ -22,16 +22,18 @@ export function CameraMedia({ camera, playback }: CameraMediaProps): ReactElemen
 
   return (
     <View aria-hidden style={styles.media}>
-      {/* The player page is transparent until its first frame covers this. */}
-      {hasPlayer && state === 'connecting' && (
-        <ActivityIndicator color={colors.onHeaderSecondary} style={StyleSheet.absoluteFill} />
-      )}
       {hasPlayer && (
         <StreamPlayer
           url={`${apiUrl}${camera.streamUrl}`}
           expiresAt={toEpochMs(camera.mediaExpiresAt)}
           onPhaseChange={setPhase}
         />
+      )}
+      {/* Dims a stalled frame, so that it is not taken for live video. */}
+      {state === 'connecting' && (
+        <View style={[styles.spinner, { backgroundColor: colors.scrim }]}>
+          <ActivityIndicator color={colors.onVideo} animating={hasPlayer} />
+        </View>
       )}
       {description.hasStill && <CameraStill key={camera.lastImageAt} url={`${apiUrl}${camera.lastImageUrl}`} />}
     </View>
@@ -40,4 +42,5 @@ export function CameraMedia({ camera, playback }: CameraMediaProps): ReactElemen
 
 const styles = StyleSheet.create({
   media: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  spinner: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
 });

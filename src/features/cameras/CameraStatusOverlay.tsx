@@ -34,7 +34,12 @@ export function CameraStatusOverlay({ playback, size }: CameraStatusOverlayProps
   if (state === 'live' || state === 'connecting') {
     return (
       <View style={[styles.badge, badgeOffsets[size], state === 'live' && styles.liveBadge]}>
-        <Typography variant="captionStrong" numberOfLines={1} {...textProps}>
+        <Typography
+          variant="captionStrong"
+          numberOfLines={1}
+          style={size === 'small' && state === 'live' && styles.smallLiveText}
+          {...textProps}
+        >
           {description.label}
         </Typography>
       </View>
@@ -75,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   liveBadge: { backgroundColor: colors.live },
+  smallLiveText: { fontSize: 10, lineHeight: 14 },
   message: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

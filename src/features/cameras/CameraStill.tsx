@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** Keeps white text at a contrast of 4.5 or more over a white image. */
-const DIMMED_OPACITY = 0.4;
+/** Dark enough that the image is never taken for video, and that white text over it keeps its contrast. */
+const DIMMED_OPACITY = 0.3;
 
 /**
  * The last image of a camera, dimmed and never cached. The token in `url` changes with refetches of the camera list,

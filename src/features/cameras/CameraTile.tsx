@@ -40,7 +40,7 @@ export function CameraTile({ camera, listStatus, size, showsSite, onPress }: Cam
       onPress={() => onPress(camera.id)}
       style={[styles.tile, isSmall && styles.smallTile]}
     >
-      <View ref={pictureRef} style={styles.picture}>
+      <View ref={pictureRef} testID="camera-picture" style={styles.picture}>
         <CameraMedia camera={camera} playback={playback} />
         <CameraStatusOverlay playback={playback} size={size} />
       </View>

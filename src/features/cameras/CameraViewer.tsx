@@ -59,8 +59,7 @@ export function CameraViewer(props: CameraViewerProps): ReactElement {
         <TitleBar title={siteName} subtitle={joinDetails([camera.name, camera.roadNo])} onBack={navigation.goBack} />
       )}
 
-      <View style={styles.stage}>
-        <ZoomablePicture key={camera.id} camera={camera} listStatus={listStatus} zoom={zoom} />
+      <ZoomablePicture key={camera.id} camera={camera} listStatus={listStatus} zoom={zoom}>
         {isLandscape && (
           <View style={styles.caption}>
             <Typography variant="label" color="onVideo" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -68,9 +67,14 @@ export function CameraViewer(props: CameraViewerProps): ReactElement {
             </Typography>
           </View>
         )}
-      </View>
+      </ZoomablePicture>
 
       <View style={isLandscape ? styles.controlRail : styles.footer}>
+        {!isLandscape && (
+          <Typography variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+            {t('cameras.viewer.hint')}
+          </Typography>
+        )}
         <ViewerControls
           index={cameras.indexOf(camera)}
           cameraCount={cameras.length}
@@ -96,7 +100,6 @@ export function CameraViewer(props: CameraViewerProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.video },
   landscapeViewer: { flexDirection: 'row' },
-  stage: { flex: 1 },
   rail: { justifyContent: 'space-between', padding: spacing.sm },
   controlRail: { justifyContent: 'center', padding: spacing.sm },
   footer: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.md },

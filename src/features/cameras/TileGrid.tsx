@@ -8,6 +8,8 @@ export type ColumnCount = 1 | 2 | 3;
 
 export const PICTURE_SIZES: Record<ColumnCount, PictureSize> = { 1: 'large', 2: 'medium', 3: 'small' };
 
+const CELL_WIDTHS = { 1: '100%', 2: '50%', 3: '33.33%' } as const;
+
 interface TileGridProps {
   columnCount: ColumnCount;
   /** One keyed element per cell. */
@@ -16,12 +18,13 @@ interface TileGridProps {
 
 /** The cells wrap in one container, so a tile keeps its player when it moves to another row. */
 export function TileGrid({ columnCount, children }: TileGridProps): ReactElement {
+  const halfGap = (columnCount === 3 ? spacing.xs : spacing.sm) / 2;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { margin: -halfGap }]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
-          <View key={child.key} style={[styles.cell, cellWidths[columnCount]]}>
+          <View key={child.key} style={{ width: CELL_WIDTHS[columnCount], padding: halfGap }}>
             {child}
           </View>
         ))}
@@ -29,9 +32,6 @@ export function TileGrid({ columnCount, children }: TileGridProps): ReactElement
   );
 }
 
-const cellWidths = StyleSheet.create({ 1: { width: '100%' }, 2: { width: '50%' }, 3: { width: '33.33%' } });
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { padding: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

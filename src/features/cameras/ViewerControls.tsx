@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,91 +16,60 @@ interface ViewerControlsProps {
   isVertical: boolean;
 }
 
-interface StepperProps {
-  value: string;
-  isVertical: boolean;
-  decrement: ReactNode;
-  increment: ReactNode;
-}
-
-function Stepper({ value, isVertical, decrement, increment }: StepperProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.stepper, !isVertical && styles.row]}>
-      {decrement}
-      <Typography
-        variant="captionStrong"
-        align="center"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.2}
-        style={styles.value}
-      >
-        {value}
-      </Typography>
-      {increment}
-    </View>
-  );
-}
-
 /** The zoom buttons, and previous and next. Both ends of the list wrap around. */
-export function ViewerControls({
-  index,
-  cameraCount,
-  onSelectIndex,
-  zoom,
-  isVertical,
-}: ViewerControlsProps): ReactElement {
+export function ViewerControls(props: ViewerControlsProps): ReactElement {
+  const { index, cameraCount, onSelectIndex, zoom, isVertical } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.controls, !isVertical && styles.row]}>
-      <Stepper
-        value={`${formatNumber(zoom.scale, 1)}×`}
-        isVertical={isVertical}
-        decrement={
-          <IconButton
-            icon="remove"
-            label={t('cameras.viewer.zoomOut')}
-            isDisabled={zoom.scale <= 1}
-            onPress={zoom.zoomOut}
-          />
-        }
-        increment={
-          <IconButton
-            icon="add"
-            label={t('cameras.viewer.zoomIn')}
-            isDisabled={zoom.scale >= MAX_SCALE}
-            onPress={zoom.zoomIn}
-          />
-        }
-      />
-      {cameraCount > 1 && (
-        <Stepper
-          value={`${index + 1}/${cameraCount}`}
-          isVertical={isVertical}
-          decrement={
-            <IconButton
-              icon={isVertical ? 'chevron-up' : 'chevron-back'}
-              label={t('cameras.viewer.previous')}
-              onPress={() => onSelectIndex((index + cameraCount - 1) % cameraCount)}
-            />
-          }
-          increment={
-            <IconButton
-              icon={isVertical ? 'chevron-down' : 'chevron-forward'}
-              label={t('cameras.viewer.next')}
-              onPress={() => onSelectIndex((index + 1) % cameraCount)}
-            />
-          }
+      <View style={[styles.stepper, isVertical ? styles.reversedColumn : styles.row]}>
+        <IconButton
+          icon="remove"
+          label={t('cameras.viewer.zoomOut')}
+          isDisabled={zoom.scale <= 1}
+          onPress={zoom.zoomOut}
         />
+        <StepperValue text={`${formatNumber(zoom.scale, 1)}×`} />
+        <IconButton
+          icon="add"
+          label={t('cameras.viewer.zoomIn')}
+          isDisabled={zoom.scale >= MAX_SCALE}
+          onPress={zoom.zoomIn}
+        />
+      </View>
+      {cameraCount > 1 && (
+        <View style={[styles.stepper, !isVertical && styles.row]}>
+          <IconButton
+            icon={isVertical ? 'chevron-up' : 'chevron-back'}
+            label={t('cameras.viewer.previous')}
+            onPress={() => onSelectIndex((index + cameraCount - 1) % cameraCount)}
+          />
+          <StepperValue text={`${index + 1}/${cameraCount}`} />
+          <IconButton
+            icon={isVertical ? 'chevron-down' : 'chevron-forward'}
+            label={t('cameras.viewer.next')}
+            onPress={() => onSelectIndex((index + 1) % cameraCount)}
+          />
+        </View>
       )}
     </View>
+  );
+}
+
+function StepperValue({ text }: { text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Typography variant="captionStrong" align="center" maxFontSizeMultiplier={1.2} style={styles.value}>
+      {text}
+    </Typography>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   controls: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   row: { flexDirection: 'row' },
+  reversedColumn: { flexDirection: 'column-reverse' },
   stepper: { alignItems: 'center', borderRadius: radii.header, backgroundColor: colors.input },
   value: { minWidth: 32 },
 }));

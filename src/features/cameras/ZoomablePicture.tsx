@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../components/ui';
@@ -13,19 +13,24 @@ interface ZoomablePictureProps {
   camera: Camera;
   listStatus: CameraListStatus;
   zoom: ZoomControls;
+  /** Drawn over the picture, and not zoomed. */
+  children?: ReactNode;
 }
 
 /** Fills its parent with one camera. Give each camera its own `key`. */
-export function ZoomablePicture({ camera, listStatus, zoom }: ZoomablePictureProps): ReactElement {
+export function ZoomablePicture({ camera, listStatus, zoom, children }: ZoomablePictureProps): ReactElement {
   const playback = useCameraPlayback(camera, listStatus, useIsScreenActive());
   return (
     <View style={styles.frame}>
       <View testID="camera-viewport" style={styles.viewport} {...zoom.viewportProps}>
-        <View style={[styles.picture, zoom.pictureStyle]}>
+        <View style={[styles.passive, zoom.pictureStyle]}>
           <CameraMedia camera={camera} playback={playback} />
         </View>
       </View>
-      <CameraStatusOverlay playback={playback} size="large" />
+      <View style={[styles.passive, zoom.coveredSize]}>
+        <CameraStatusOverlay playback={playback} size="large" />
+        {children}
+      </View>
       {playback.state === 'tapToPlay' && (
         <Touchable
           aria-label={playback.description.label}
@@ -38,7 +43,7 @@ export function ZoomablePicture({ camera, listStatus, zoom }: ZoomablePicturePro
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   viewport: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  picture: { pointerEvents: 'none' },
+  passive: { pointerEvents: 'none' },
 });

@@ -21,6 +21,7 @@ export function getSiteName(camera: Camera, language: Language): string {
   return getLocalizedName({ name: camera.siteName, nameEn: camera.siteNameEn }, language);
 }
 
+/** Roads with the most offline cameras come first. */
 export function countCamerasByRoad(cameras: readonly Camera[]): RoadCameraCount[] {
   return Array.from(
     groupBy(cameras, (camera) => camera.roadNo),
@@ -29,7 +30,7 @@ export function countCamerasByRoad(cameras: readonly Camera[]): RoadCameraCount[
       cameraCount: roadCameras.length,
       offlineCount: roadCameras.filter((camera) => !camera.online).length,
     }),
-  );
+  ).sort((first, second) => second.offlineCount - first.offlineCount);
 }
 
 /** Returns the road number when every camera is on the same road. */

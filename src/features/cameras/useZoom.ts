@@ -5,6 +5,7 @@ import {
   applyTouchStep,
   CENTER,
   clampZoom,
+  getCoveredSize,
   getPictureSize,
   MAX_SCALE,
   NO_ZOOM,
@@ -26,6 +27,7 @@ export interface ZoomControls {
   viewportProps: ViewProps;
   /** For the picture, which the viewport centres. */
   pictureStyle: ViewStyle;
+  coveredSize: Size;
 }
 
 /** Pinch, pan, double tap and zoom buttons. The zoom resets when `pictureId` changes. */
@@ -84,5 +86,6 @@ export function useZoom(pictureId: string): ZoomControls {
       onResponderMove: handleMove,
     },
     pictureStyle: { ...getPictureSize(viewport), transform: [{ translateX: x }, { translateY: y }, { scale }] },
+    coveredSize: getCoveredSize(viewport, scale),
   };
 }

@@ -23,6 +23,11 @@ export function getPictureSize(viewport: Size): Size {
   return { width: viewport.width, height: Math.min(viewport.height, (viewport.width * 3) / 4) };
 }
 
+/** The part of the viewport that a 16:9 picture covers, which is where labels belong. */
+export function getCoveredSize({ width, height }: Size, scale: number): Size {
+  return { width: Math.min(width, ((height * 16) / 9) * scale), height: Math.min(height, ((width * 9) / 16) * scale) };
+}
+
 function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

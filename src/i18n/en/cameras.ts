@@ -32,6 +32,7 @@ export const cameras = {
     title: 'Camera',
     previous: 'Previous camera',
     next: 'Next camera',
+    hint: 'Pinch to zoom. Turn the phone for a larger picture.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     openSite: 'Site details',

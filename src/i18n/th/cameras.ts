@@ -34,6 +34,7 @@ export const cameras: typeof english = {
     title: 'กล้อง',
     previous: 'กล้องก่อนหน้า',
     next: 'กล้องถัดไป',
+    hint: 'ถ่างนิ้วเพื่อซูม หมุนเครื่องเพื่อดูภาพใหญ่ขึ้น',
     zoomIn: 'ซูมเข้า',
     zoomOut: 'ซูมออก',
     openSite: 'รายละเอียดจุดติดตั้ง',

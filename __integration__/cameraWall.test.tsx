@@ -1,0 +1,245 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createCamera,
+  createCameras,
+  emitPlayerEvent,
+  findTile,
+  launchCameraWall,
+  listCommands,
+} from './support/cameraFixtures';
+import { createProblem, neverRespond, type RecordedRequest } from './support/serverDouble';
+import { pressByRole } from './support/staffFixtures';
+
+const CAMERAS_ON_TWO_ROADS = [
+  ...createCameras(2),
+  createCamera(3, { roadNo: 'อย.3011' }),
+  createCamera(4, { roadNo: 'อย.3011', online: false }),
+];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function listShownLanes() {
+  return screen.queryAllByText(/^Lane \d+/).map((text) => Number(/\d+/.exec(text.props.children)?.[0]));
+}
+
+function expectShownLanes(lanes: number[]) {
+  return waitFor(() => expect(listShownLanes()).toEqual(lanes));
+}
+
+async function searchRoad(text: string) {
+  fireEvent.changeText(await screen.findByRole('searchbox'), text);
+}
+
+describe('pages', () => {
+  test('only the four tiles of the current page hold a player', async () => {
+    const app = await launchCameraWall(createCameras(6));
+    await expectShownLanes([1, 2, 3, 4]);
+    expect(app.device.webView.getPages()).toHaveLength(4);
+
+    await pressByRole('button', 'Next page');
+
+    expect(listShownLanes()).toEqual([5, 6]);
+    expect(screen.getByText('5–6 of 6')).toBeVisible();
+    expect(app.device.webView.getPages()).toHaveLength(2);
+  });
+
+  test('nine tiles keep the four players that were playing', async () => {
+    const app = await launchCameraWall(createCameras(11));
+    await findTile(1);
+    const firstPages = app.device.webView.getPages();
+
+    await pressByRole('radio', '9');
+
+    const pages = app.device.webView.getPages();
+    expect(pages).toHaveLength(9);
+    expect(firstPages.every((page) => pages.includes(page))).toBe(true);
+  });
+
+  test('the tile count is remembered after a restart', async () => {
+    const app = await launchCameraWall(createCameras(11));
+    await pressByRole('radio', '9');
+
+    await app.restart();
+    await pressByRole('tab', 'Cameras');
+
+    expect(await screen.findByText('1–9 of 11')).toBeVisible();
+  });
+
+  test('a new search starts on its first page', async () => {
+    await launchCameraWall(createCameras(6));
+    await pressByRole('button', 'Next page');
+
+    await searchRoad('อย.4005');
+
+    await expectShownLanes([1, 2, 3, 4]);
+  });
+});
+
+describe('roads', () => {
+  test('a road in the list gives its counts, and selects its cameras without a request', async () => {
+    const app = await launchCameraWall(CAMERAS_ON_TWO_ROADS);
+
+    const row = await screen.findByRole('button', { name: 'อย.3011' });
+    expect(row).toHaveTextContent(/2 cameras1 offline/);
+
+    fireEvent.press(row);
+
+    await expectShownLanes([3, 4]);
+    expect(screen.getByText('อย.3011 · 1 of 2 online')).toBeVisible();
+    expect(app.server.listRequests('/cameras')).toHaveLength(1);
+  });
+
+  test('a road name is matched by the server', async () => {
+    await launchCameraWall([], {
+      '/cameras': ({ query }: RecordedRequest) =>
+        query.get('road') === 'Sena' ? CAMERAS_ON_TWO_ROADS.slice(2) : CAMERAS_ON_TWO_ROADS,
+    });
+
+    await searchRoad('Sena');
+
+    await expectShownLanes([3, 4]);
+  });
+
+  test('a road number is matched on the phone while it is offline', async () => {
+    const app = await launchCameraWall(CAMERAS_ON_TWO_ROADS);
+    await findTile(1);
+    await act(async () => app.device.connectivity.setOnline(false));
+
+    await searchRoad('3011');
+
+    await expectShownLanes([3, 4]);
+  });
+
+  test('a search without a match offers all cameras again', async () => {
+    await launchCameraWall([], {
+      '/cameras': ({ query }: RecordedRequest) => (query.has('road') ? [] : createCameras(1)),
+    });
+    await searchRoad('9999');
+    expect(await screen.findByText('No cameras on a road matching “9999”.')).toBeVisible();
+
+    await pressByRole('button', 'Show all cameras');
+
+    await expectShownLanes([1]);
+  });
+
+  test('a camera of another area is dropped even when the server sends it', async () => {
+    await launchCameraWall([createCamera(1), createCamera(2, { areaCode: 'A2', roadNo: 'ชม.3009' })]);
+
+    await expectShownLanes([1]);
+    expect(screen.queryByText(/ชม.3009/)).toBeNull();
+  });
+});
+
+describe('states', () => {
+  test('placeholders show while the list loads', async () => {
+    await launchCameraWall([], { '/cameras': neverRespond });
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  test('an area without cameras says so', async () => {
+    await launchCameraWall([]);
+
+    expect(await screen.findByText('There are no cameras in your area.')).toBeVisible();
+  });
+
+  test('a failed list can be retried', async () => {
+    const app = await launchCameraWall([], { '/cameras': createProblem(503, 'unavailable') });
+    await screen.findByText('Temporarily unavailable (field network or power)');
+    app.server.setRoutes({ '/cameras': createCameras(1) });
+
+    await pressByRole('button', 'Retry');
+
+    await expectShownLanes([1]);
+  });
+});
+
+describe('full screen', () => {
+  async function launchFullScreen() {
+    const app = await launchCameraWall(CAMERAS_ON_TWO_ROADS);
+    await searchRoad('อย.4005');
+    await expectShownLanes([1, 2]);
+    fireEvent.press(await findTile(2));
+    await screen.findByText('2/2');
+    return app;
+  }
+
+  test('holds the only player', async () => {
+    const { device } = await launchFullScreen();
+
+    const pages = device.webView.getPages();
+    await emitPlayerEvent(pages[0], 'ready');
+
+    expect(pages.map(listCommands)).toEqual([[{ type: 'play', url: expect.stringContaining('/camera-2/') }]]);
+  });
+
+  test('next wraps around within the current filter', async () => {
+    await launchFullScreen();
+
+    await pressByRole('button', 'Next camera');
+
+    expect(listShownLanes()).toEqual([1]);
+  });
+
+  test('allows landscape and keeps the screen awake until it closes', async () => {
+    const { device } = await launchFullScreen();
+    const getLocks = () => [device.orientation.isRotationAllowed(), device.keepAwake.isLockHeld()];
+    expect(getLocks()).toEqual([true, true]);
+
+    await pressByRole('button', 'Back');
+
+    expect(getLocks()).toEqual([false, false]);
+  });
+
+  test('links to the site, in portrait', async () => {
+    const { device } = await launchFullScreen();
+
+    await pressByRole('button', 'Site details');
+
+    expect(await screen.findByText('Router')).toBeVisible();
+    expect(device.orientation.isRotationAllowed()).toBe(false);
+  });
+
+  test('zooms by pinching', async () => {
+    await launchFullScreen();
+    const viewport = screen.getByTestId('camera-viewport');
+    const moveFingers = (...xs: number[]) =>
+      fireEvent(viewport, 'responderMove', { nativeEvent: { touches: xs.map((pageX) => ({ pageX, pageY: 0 })) } });
+
+    moveFingers(100, 200);
+    moveFingers(0, 300);
+
+    expect(screen.getByText('3×')).toBeVisible();
+  });
+
+  test('resets the zoom for the next camera', async () => {
+    await launchFullScreen();
+    await pressByRole('button', 'Zoom in');
+    expect(screen.getByText('2×')).toBeVisible();
+
+    await pressByRole('button', 'Previous camera');
+
+    expect(screen.getByText('1×')).toBeVisible();
+  });
+
+  test('"Tap to play" starts a new player', async () => {
+    const { device } = await launchFullScreen();
+    await emitPlayerEvent(device.webView.getPages()[0], 'decoderError');
+
+    await pressByRole('button', 'Tap to play');
+
+    expect(device.webView.getPages()).toHaveLength(1);
+  });
+
+  test('says so when its camera is removed', async () => {
+    const app = await launchFullScreen();
+    app.server.setRoutes({ '/cameras': createCameras(1) });
+
+    await app.setAppState('background');
+    await app.setAppState('active');
+
+    expect(await screen.findByText('This camera is no longer available.')).toBeVisible();
+  });
+});
