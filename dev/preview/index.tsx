@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/app/App';
 import { readAppConfig } from '../../src/app/readAppConfig';
+import { PreviewFrame } from './PreviewFrame';
 import { browserAdapters } from './standIns';
 
 declare global {
@@ -12,4 +13,8 @@ declare global {
 
 const config = readAppConfig(window.KILOPOST_API_URL);
 
-registerRootComponent(() => <App config={config} device={browserAdapters} />);
+registerRootComponent(() => (
+  <PreviewFrame>
+    <App config={config} device={browserAdapters} />
+  </PreviewFrame>
+));
