@@ -192,7 +192,7 @@ paths:
           in: path
           required: true
           description: One whole road number, with or without its dot.
-          schema: { $ref: '#/components/schemas/RoadNumber' }
+          schema: { type: string }
       responses:
         '200':
           description: The road.
@@ -509,8 +509,9 @@ components:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
     mediaToken: { type: apiKey, in: query, name: token }
   parameters:
-    Id: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Identifier' } }
-    CameraId: { name: cameraId, in: path, required: true, schema: { $ref: '#/components/schemas/Identifier' } }
+    # Path parameters have no length limit, because the validator would measure their percent-encoded form.
+    Id: { name: id, in: path, required: true, schema: { type: string } }
+    CameraId: { name: cameraId, in: path, required: true, schema: { type: string } }
     RoadSearch:
       name: road
       in: query

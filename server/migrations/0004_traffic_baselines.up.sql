@@ -41,18 +41,26 @@ CREATE INDEX traffic_baseline_invalidations_point_index ON traffic_baseline_inva
 CREATE FUNCTION invalidate_traffic_baselines() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, public, pg_temp AS $$
 BEGIN
-    IF TG_OP IN ('INSERT', 'UPDATE') THEN
+    CASE TG_OP
+    WHEN 'INSERT' THEN
         INSERT INTO traffic_baseline_invalidations (point_id, day)
         SELECT point_id, get_bangkok_day(min(hour_start)) FROM new_rows GROUP BY point_id;
-    END IF;
-    IF TG_OP IN ('UPDATE', 'DELETE') THEN
+    WHEN 'UPDATE' THEN
+        -- A feed that sends the same hours again invalidates nothing: an unchanged row appears twice.
+        INSERT INTO traffic_baseline_invalidations (point_id, day)
+        SELECT point_id, get_bangkok_day(min(hour_start))
+        FROM (
+            SELECT point_id, hour_start FROM (TABLE old_rows UNION ALL TABLE new_rows) AS versions
+            GROUP BY point_id, hour_start, total HAVING count(*) = 1
+        ) AS changed
+        GROUP BY point_id;
+    WHEN 'DELETE' THEN
         INSERT INTO traffic_baseline_invalidations (point_id, day)
         SELECT point_id, get_bangkok_day(min(hour_start)) FROM old_rows GROUP BY point_id;
-    END IF;
-    IF TG_OP = 'TRUNCATE' THEN
+    WHEN 'TRUNCATE' THEN
         INSERT INTO traffic_baseline_invalidations (point_id, day)
         SELECT id, date '1999-12-31' FROM points WHERE layer = 'traffic';
-    END IF;
+    END CASE;
     RETURN NULL;
 END
 $$;

@@ -10,6 +10,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -41,6 +42,8 @@ const (
 	schemaRetryInterval = time.Second
 	shutdownTimeout     = 20 * time.Second
 	maxHeaderBytes      = 48 << 10
+	// Most of the heap is the snapshot and caches, which Go's default of 100 would double.
+	defaultGCPercent = 40
 )
 
 func runServe(ctx context.Context, arguments []string, output io.Writer) error {
@@ -50,6 +53,9 @@ func runServe(ctx context.Context, arguments []string, output io.Writer) error {
 	settings, err := config.LoadServer(os.Getenv)
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	return serveAPI(ctx, settings, slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))
 }

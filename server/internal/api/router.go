@@ -1,7 +1,6 @@
 package api
 
 import (
-	"fmt"
 	"net/http"
 	"slices"
 
@@ -23,9 +22,6 @@ func (s *Server) newRouter(options Options) (http.Handler, error) {
 	document, err := openapi.LoadDocument()
 	if err != nil {
 		return nil, err
-	}
-	if err := document.Validate(openapi3.NewLoader().Context); err != nil {
-		return nil, fmt.Errorf("validate openapi.yaml: %w", err)
 	}
 
 	router := chi.NewRouter()

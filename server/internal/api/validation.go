@@ -19,7 +19,11 @@ const invalidBodyDetail = "body must be application/json that matches the operat
 
 // validateRequests enforces the document's security requirements, parameters and request bodies.
 func (s *Server) validateRequests(document *openapi3.T) func(http.Handler) http.Handler {
-	return nethttpmiddleware.OapiRequestValidatorWithOptions(document, &nethttpmiddleware.Options{
+	// For a 3.1 document, the library compiles a JSON Schema for each value of each request, which takes longer than
+	// most handlers. Request schemas use only keywords that mean the same in 3.0.
+	requestDocument := *document
+	requestDocument.OpenAPI = "3.0.3"
+	return nethttpmiddleware.OapiRequestValidatorWithOptions(&requestDocument, &nethttpmiddleware.Options{
 		Options: openapi3filter.Options{AuthenticationFunc: s.authenticateRequest, SkipSettingDefaults: true},
 		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, _ nethttpmiddleware.ErrorHandlerOpts) {
 			s.writeError(w, r, convertValidationError(err))

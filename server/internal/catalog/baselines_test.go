@@ -104,6 +104,16 @@ func TestNewHourKeepsCachedBaseline(t *testing.T) {
 	require.Equal(t, 123, fixture.getUsualPeak(t))
 }
 
+func TestRewritingSameHistoryKeepsCachedBaseline(t *testing.T) {
+	t.Parallel()
+	fixture := newCachedBaselineFixture(t)
+	fixture.database.Exec(t, "UPDATE traffic_baselines SET usual_peak_total = 123")
+
+	fixture.database.Exec(t, "UPDATE traffic_readings SET total = total")
+
+	require.Equal(t, 123, fixture.getUsualPeak(t))
+}
+
 func TestChangedHistoryReplacesCachedBaseline(t *testing.T) {
 	t.Parallel()
 	cases := map[string]struct {

@@ -3,6 +3,7 @@
 package catalog
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -97,11 +98,11 @@ func (c *Catalog) Reload(ctx context.Context) error {
 	defer cancel()
 
 	now := c.now()
-	previous := c.snapshot.Load()
+	previous := cmp.Or(c.snapshot.Load(), &Snapshot{inventory: &inventory{}})
 	var points *inventory
 	var readings []reading
 	err := store.ReadCatalog(ctx, c.pool, func(queries *store.Queries) (err error) {
-		if points, err = loadChangedInventory(ctx, queries, previous); err != nil {
+		if points, err = loadChangedInventory(ctx, queries, previous.inventory); err != nil {
 			return err
 		}
 		readings, err = loadLatestReadings(ctx, queries, points.monitoredIDs, now)
@@ -114,9 +115,7 @@ func (c *Catalog) Reload(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("encode snapshot: %w", err)
 	}
-	if previous != nil {
-		snapshot.Version = previous.Version + 1
-	}
+	snapshot.Version = previous.Version + 1
 	c.snapshot.Store(snapshot)
 	return nil
 }

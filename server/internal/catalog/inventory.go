@@ -1,6 +1,7 @@
 package catalog
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -43,14 +44,14 @@ type pointAttributes struct {
 	tile         Tile
 }
 
-// loadChangedInventory returns the inventory of previous, which may be nil, unless its tables have changed.
-func loadChangedInventory(ctx context.Context, queries *store.Queries, previous *Snapshot) (*inventory, error) {
+// loadChangedInventory returns previous unless its tables have changed.
+func loadChangedInventory(ctx context.Context, queries *store.Queries, previous *inventory) (*inventory, error) {
 	version, err := queries.GetInventoryVersion(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("get inventory version: %w", err)
 	}
-	if previous != nil && previous.inventory.version == version {
-		return previous.inventory, nil
+	if previous.version == version {
+		return previous, nil
 	}
 	provinces, err := queries.ListProvinces(ctx)
 	if err != nil {
@@ -64,10 +65,12 @@ func loadChangedInventory(ctx context.Context, queries *store.Queries, previous 
 	if err != nil {
 		return nil, fmt.Errorf("list points: %w", err)
 	}
-	return newInventory(version, provinces, roads, points)
+	return newInventory(version, provinces, roads, points, previous)
 }
 
-func newInventory(version string, provinces []store.Province, roadRows []store.Road, points []store.Point) (*inventory, error) {
+func newInventory(
+	version string, provinces []store.Province, roadRows []store.Road, points []store.Point, previous *inventory,
+) (*inventory, error) {
 	result := &inventory{
 		version:             version,
 		points:              make([]pointAttributes, 0, len(points)),
@@ -90,7 +93,7 @@ func newInventory(version string, provinces []store.Province, roadRows []store.R
 		}
 	}
 	for _, row := range points {
-		if err := result.addPoint(row); err != nil {
+		if err := result.addPoint(row, previous); err != nil {
 			return nil, fmt.Errorf("encode point %q: %w", row.ID, err)
 		}
 	}
@@ -101,7 +104,7 @@ func newInventory(version string, provinces []store.Province, roadRows []store.R
 	return result, err
 }
 
-func (i *inventory) addPoint(row store.Point) error {
+func (i *inventory) addPoint(row store.Point, previous *inventory) error {
 	point := contract.Point{
 		ID:        row.ID,
 		Layer:     contract.Layer(internString(row.Layer)),
@@ -122,6 +125,10 @@ func (i *inventory) addPoint(row store.Point) error {
 	encoded, err := encodePoint(point, getInstallationReading(row))
 	if err != nil {
 		return err
+	}
+	// Both inventories are in memory during a rebuild, so an unchanged point shares its bytes.
+	if position, isKnown := previous.positionByID[point.ID]; isKnown && bytes.Equal(encoded, previous.encodedPoints[position]) {
+		encoded = previous.encodedPoints[position]
 	}
 
 	position := int32(len(i.points))

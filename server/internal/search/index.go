@@ -42,6 +42,10 @@ func NewIndex(documents []Document) *Index {
 			}
 		}
 	}
+	// Release the spare capacity that appending left.
+	for pair, positions := range index.postings {
+		index.postings[pair] = slices.Clone(positions)
+	}
 	return index
 }
 
