@@ -27,6 +27,8 @@ async function setPublicView(isOn: boolean) {
   await pressByRole('button', 'Back');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Sign-in', () => {
   it('opens Staff Home', async () => {
     await openSignIn(createSession());

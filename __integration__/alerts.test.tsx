@@ -23,6 +23,8 @@ function findAlertCards() {
   return screen.findAllByRole('button', { name: /^Offline/ });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Alerts', () => {
   it('Acceptance check 10: Alert order', async () => {
     await openAlerts(ALERTS);

@@ -36,6 +36,8 @@ function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Site name or road'), text);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Installation Map', () => {
   it('opens on the sites of the user’s areas', async () => {
     const { listSitesInView } = await openInstallationMap([BANG_BAN, LOPBURI, NAN]);
@@ -52,6 +54,7 @@ describe('Installation Map', () => {
     const { listSitesInView } = await openInstallationMap([BANG_BAN, NAN]);
     typeSearchText('4005');
     await waitFor(() => expect(listSitesInView()).toEqual([BANG_BAN, NAN]));
+    await pressByRole('button', 'All 2 matching roads');
     await pressByRole('radio', /นน.4005/);
     expect(listSitesInView()).toEqual([NAN]);
   });

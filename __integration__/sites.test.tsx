@@ -58,6 +58,8 @@ function typeSearchText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Site name or road'), text);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Systems', () => {
   it('shows the total, online and faulty counts of a type', async () => {
     await openSystems();

@@ -19,6 +19,8 @@ function openStaffHome(home: StaffHome, routes: Routes = {}) {
 
 const OTHER_AREA_DEVICE = createFaultyDevice({ id: 'equipment-2', siteNameEn: 'Mae Rim junction', areaCode: 'A2' });
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('Staff Home', () => {
   it('Acceptance check 8: Staff area filter', async () => {
     await openStaffHome(createStaffHome([createFaultyDevice(), OTHER_AREA_DEVICE]));
@@ -40,11 +42,11 @@ describe('Staff Home', () => {
 
   it('shows five cameras that just went offline, and every offline camera behind See all', async () => {
     await openStaffHome(createStaffHome([5, 10, 15, 20, 25, 30, 90].map((minutes) => createOfflineCamera(minutes))));
-    expect(await screen.findAllByText('Bang Ban bridge, North')).toHaveLength(5);
+    expect(await screen.findAllByText('อย.4005 · North')).toHaveLength(5);
 
     await pressByRole('button', 'See all 6');
     await screen.findByText('Earlier');
-    expect(screen.getAllByText('Bang Ban bridge, North')).toHaveLength(7);
+    expect(screen.getAllByText('อย.4005 · North')).toHaveLength(7);
   });
 
   it('renders only the first rows of 300 faults', async () => {

@@ -77,6 +77,7 @@ test('Acceptance check 12: Road search on the map', async ({ page, signIn, datab
   await page.getByRole('searchbox').fill('4005');
   await expect.poll(countSitesOutOfView).toBe(0);
 
+  await page.getByRole('button', { name: 'All 3 matching roads' }).click();
   await page.getByRole('radio', { name: 'อย.4005' }).click();
   await expect.poll(async () => (await readMapRegion(page)).longitudeDelta).toBeLessThan(0.5);
   const region = await readMapRegion(page);

@@ -7,6 +7,7 @@ import { AlertCard } from '../features/alerts/AlertCard';
 import { EMPTY_ALERT_FILTER, filterAlerts } from '../features/alerts/alertFilter';
 import { AlertFilters } from '../features/alerts/AlertFilters';
 import { NoOfflineCamerasView } from '../features/faults/NoOfflineCamerasView';
+import { LIST_WINDOW_SIZE } from '../features/faults/listWindow';
 import { StaffListFallback } from '../features/faults/StaffListFallback';
 import { StaffNotices } from '../features/faults/StaffNotices';
 import { useAlerts } from '../hooks/staff/useAlerts';
@@ -31,12 +32,17 @@ export function AlertsScreen(): ReactElement {
             : undefined
         }
       />
-      {hasAlerts && <AlertFilters alerts={alerts} filter={filter} onChange={setFilter} />}
       <FlatList
         {...scrollProps}
+        windowSize={LIST_WINDOW_SIZE}
         data={filterAlerts(alerts, filter)}
         keyExtractor={(alert) => alert.cameraId}
-        ListHeaderComponent={<StaffNotices resource={resource} style={styles.spaceBelow} />}
+        ListHeaderComponent={
+          <>
+            <StaffNotices resource={resource} style={styles.spaceBelow} />
+            {hasAlerts && <AlertFilters alerts={alerts} filter={filter} onChange={setFilter} />}
+          </>
+        }
         ListEmptyComponent={
           <StaffListFallback resource={resource} skeleton={<AlertsSkeleton />}>
             {hasAlerts ? (
@@ -54,7 +60,7 @@ export function AlertsScreen(): ReactElement {
         }
         renderItem={({ item }) => (
           <View style={styles.spaceBelow}>
-            <AlertCard alert={item} />
+            <AlertCard {...item} />
           </View>
         )}
       />

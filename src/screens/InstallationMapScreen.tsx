@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips, ScreenContainer, SearchField } from '../components/ui';
 import { InstallationMap } from '../features/installations/InstallationMap';
 import { SYSTEM_TYPES } from '../features/systems/systemTypes';
 import { useSiteSearchText } from '../hooks/staff/useSiteSearchText';
 import type { SystemType } from '../services/api/types';
-import { createThemedStyles, spacing } from '../theme';
+import { spacing } from '../theme';
 
 export function InstallationMapScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { text, setText, searchText } = useSiteSearchText();
   const [systemType, setSystemType] = useState<SystemType | null>(null);
 
@@ -34,13 +33,11 @@ export function InstallationMapScreen(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   controls: {
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
   },
-}));
+});

@@ -6,6 +6,7 @@ import { CardRow, ScreenContainer, SectionHeading, TitleBar, useScrollProps } fr
 import { OfflineCameraRow } from '../features/faults/FaultRows';
 import { isCamera, isJustOffline } from '../features/faults/faultRules';
 import { NoOfflineCamerasView } from '../features/faults/NoOfflineCamerasView';
+import { LIST_WINDOW_SIZE } from '../features/faults/listWindow';
 import { StaffListFallback } from '../features/faults/StaffListFallback';
 import { StaffNotices } from '../features/faults/StaffNotices';
 import { useStaffHome } from '../hooks/staff/useStaffHome';
@@ -34,6 +35,7 @@ export function OfflineCamerasScreen(): ReactElement {
       />
       <SectionList
         {...scrollProps}
+        windowSize={LIST_WINDOW_SIZE}
         sections={sections}
         keyExtractor={(camera) => camera.id}
         stickySectionHeadersEnabled={false}
@@ -54,7 +56,7 @@ export function OfflineCamerasScreen(): ReactElement {
         renderSectionFooter={() => <View style={styles.spaceBelow} />}
         renderItem={({ item, index, section }) => (
           <CardRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <OfflineCameraRow device={item} />
+            <OfflineCameraRow {...item} />
           </CardRow>
         )}
       />

@@ -8,6 +8,7 @@ import { FaultyDeviceRow } from '../features/faults/FaultRows';
 import { getDeviceKey, sortEquipmentFirst } from '../features/faults/faultRules';
 import { JustOfflineSection } from '../features/faults/JustOfflineSection';
 import { StaffHomeHeader } from '../features/faults/StaffHomeHeader';
+import { LIST_WINDOW_SIZE } from '../features/faults/listWindow';
 import { StaffListFallback } from '../features/faults/StaffListFallback';
 import { StaffNotices } from '../features/faults/StaffNotices';
 import { useStaffHome } from '../hooks/staff/useStaffHome';
@@ -26,6 +27,7 @@ export function StaffHomeScreen(): ReactElement {
     <ScreenContainer hasHeaderBlock>
       <FlatList
         {...scrollProps}
+        windowSize={LIST_WINDOW_SIZE}
         data={devices}
         keyExtractor={getDeviceKey}
         ListHeaderComponentStyle={styles.header}
@@ -58,7 +60,7 @@ export function StaffHomeScreen(): ReactElement {
         }
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === devices.length - 1}>
-            <FaultyDeviceRow device={item} />
+            <FaultyDeviceRow {...item} />
           </CardRow>
         )}
       />

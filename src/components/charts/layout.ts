@@ -1,5 +1,5 @@
 import { formatNumber } from '../../lib/format';
-import { createLinearScale, getValueDomain, isMeasured, listValueTicks, type Interval, type Scale } from './scales';
+import { createLinearScale, isMeasured, listValueTicks, type Interval, type Scale } from './scales';
 import type { ChartProps } from './types';
 
 export const CHART_HEIGHT = 176;
@@ -8,7 +8,8 @@ export const MAX_LABEL_FONT_SCALE = 1.3;
 /** Leaves room above the plot for the touch readout and the reference label. */
 const PLOT_TOP = 32;
 const TIME_AXIS_HEIGHT = 28;
-const PLOT_RIGHT_MARGIN = 8;
+/** Holds half of the last time label. */
+const PLOT_RIGHT_MARGIN = 16;
 const VALUE_LABEL_MARGIN = 8;
 const DIGIT_WIDTH = 7;
 const TIME_LABEL_WIDTH = 60;
@@ -33,18 +34,14 @@ export function computeChartLayout(
   fontScale: number,
 ): ChartLayout {
   const values = samples.filter(isMeasured).map((sample) => sample.value);
-  const valueDomain = getValueDomain([...values, reference?.value ?? 0, minAxisMax]);
   const minStep = values.every(Number.isInteger) ? 1 : MIN_FRACTIONAL_STEP;
-  // Adding zero turns -0 into 0, which Intl.NumberFormat would write with a sign.
-  const valueTicks = listValueTicks(valueDomain, minStep).map((value) => ({
-    value,
-    label: formatNumber(value + 0, 2),
-  }));
+  const tickValues = listValueTicks([...values, reference?.value ?? 0, minAxisMax], minStep);
+  const valueTicks = tickValues.map((value) => ({ value, label: formatNumber(value, 2) }));
 
   const labelScale = Math.min(fontScale, MAX_LABEL_FONT_SCALE);
   const maxLabelLength = Math.max(...valueTicks.map((tick) => tick.label.length));
   const left = maxLabelLength * DIGIT_WIDTH * labelScale + VALUE_LABEL_MARGIN;
-  const right = width - PLOT_RIGHT_MARGIN;
+  const right = width - PLOT_RIGHT_MARGIN * labelScale;
   const bottom = CHART_HEIGHT - TIME_AXIS_HEIGHT;
   return {
     left,
@@ -55,6 +52,6 @@ export function computeChartLayout(
     valueTicks,
     timeToX: createLinearScale(timeDomain, [left, right]),
     xToTime: createLinearScale([left, right], timeDomain),
-    valueToY: createLinearScale(valueDomain, [bottom, PLOT_TOP]),
+    valueToY: createLinearScale([Math.min(...tickValues), Math.max(...tickValues)], [bottom, PLOT_TOP]),
   };
 }

@@ -6,7 +6,8 @@ export type Scale = (value: number) => number;
 
 export const TIME_UNIT_MS: Record<TimeUnit, number> = { hour: HOUR_MS, day: DAY_MS };
 
-const MAX_VALUE_INTERVAL_COUNT = 3;
+const MAX_VALUE_INTERVAL_COUNT = 4;
+const STEP_FACTORS = [1, 2, 2.5, 3, 4, 5];
 const TIME_STEPS: Record<TimeUnit, readonly number[]> = {
   hour: [1, 2, 3, 4, 6, 8, 12],
   day: [1, 2, 3, 7, 10, 14],
@@ -19,20 +20,19 @@ export function createLinearScale(domain: Interval, range: Interval): Scale {
   return (value) => range[0] + ((value - domain[0]) / domainLength) * (range[1] - range[0]);
 }
 
-/** Returns a non-empty interval that holds zero and every value. */
-export function getValueDomain(values: readonly number[]): Interval {
+/**
+ * Returns evenly spaced round values that enclose zero and every one of `values`. The first and the
+ * last are the ends of the axis. Each is a multiple of `minStep`, which must be a power of ten.
+ */
+export function listValueTicks(values: readonly number[], minStep: number): number[] {
   const min = Math.min(0, ...values);
-  const max = Math.max(0, ...values);
-  return min === max ? [0, 1] : [min, max];
-}
-
-/** Returns the multiples of a round step (1, 2 or 5 times a power of ten) within `domain`. */
-export function listValueTicks([min, max]: Interval, minStep: number): number[] {
+  const max = Math.max(minStep, ...values);
   const exactStep = Math.max((max - min) / MAX_VALUE_INTERVAL_COUNT, minStep);
   const magnitude = 10 ** Math.floor(Math.log10(exactStep));
-  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= exactStep) ?? 10);
-  const firstIndex = Math.ceil(min / step);
-  const tickCount = Math.floor(max / step) - firstIndex + 1;
+  const factors = STEP_FACTORS.filter((factor) => magnitude > minStep || Number.isInteger(factor));
+  const step = magnitude * (factors.find((factor) => factor * magnitude >= exactStep) ?? 10);
+  const firstIndex = Math.floor(min / step);
+  const tickCount = Math.ceil(max / step) - firstIndex + 1;
   return Array.from({ length: tickCount }, (_, offset) => (firstIndex + offset) * step);
 }
 

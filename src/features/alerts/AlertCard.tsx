@@ -15,7 +15,7 @@ function describeSeverity(severity: number): { level: 'high' | 'medium' | 'low';
   return severity === 2 ? { level: 'medium', tone: 'warning' } : { level: 'low', tone: 'neutral' };
 }
 
-export const AlertCard = memo(function AlertCard({ alert }: { alert: CameraAlert }): ReactElement {
+export const AlertCard = memo(function AlertCard(alert: CameraAlert): ReactElement {
   const { t, now, language } = useDisplayContext();
   const openSite = useOpenSite();
   const { level, tone } = describeSeverity(alert.severity);

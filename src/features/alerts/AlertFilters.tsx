@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
 });

@@ -3,19 +3,18 @@ import { memo, type ReactElement } from 'react';
 import { ListItem, StatusBadge } from '../../components/ui';
 import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { joinDetails } from '../../lib/format';
-import { formatDuration, formatTimestamp, toEpochMs } from '../../lib/time';
+import { formatDuration, toEpochMs } from '../../lib/time';
 import type { FaultyDevice } from '../../services/api/types';
 import { getSiteName } from '../sites/getSiteName';
 import { useOpenSite } from '../sites/useOpenSite';
 import { describeEquipmentKind, DEVICE_STATUS_TONES } from './devices';
 import { isCamera } from './faultRules';
 
-interface FaultRowProps {
-  device: FaultyDevice;
-}
+// The rows take a device's fields as props: a refetch replaces the objects that moved in the list,
+// and `memo` then still skips every row whose values are the same.
 
 /** A faulty device of any type, with its status as the badge. */
-export const FaultyDeviceRow = memo(function FaultyDeviceRow({ device }: FaultRowProps): ReactElement {
+export const FaultyDeviceRow = memo(function FaultyDeviceRow(device: FaultyDevice): ReactElement {
   const { t, now, language } = useDisplayContext();
   const openSite = useOpenSite();
   const tone = DEVICE_STATUS_TONES[device.status];
@@ -36,7 +35,7 @@ export const FaultyDeviceRow = memo(function FaultyDeviceRow({ device }: FaultRo
 });
 
 /** An offline camera, with the length of its outage as the badge. */
-export const OfflineCameraRow = memo(function OfflineCameraRow({ device }: FaultRowProps): ReactElement {
+export const OfflineCameraRow = memo(function OfflineCameraRow(device: FaultyDevice): ReactElement {
   const { t, now, language } = useDisplayContext();
   const openSite = useOpenSite();
   const { since } = device;
@@ -45,12 +44,14 @@ export const OfflineCameraRow = memo(function OfflineCameraRow({ device }: Fault
     <ListItem
       icon="videocam-off"
       tone="critical"
-      title={`${getSiteName(device, language)}, ${device.name}`}
-      subtitle={joinDetails([
-        device.roadNo,
-        since ? t('staff.since', { time: formatTimestamp(since, now, language) }) : t('staff.startUnknown'),
-      ])}
-      trailing={since && <StatusBadge label={formatDuration(now - toEpochMs(since), t)} tone="critical" />}
+      title={getSiteName(device, language)}
+      subtitle={joinDetails([device.roadNo, device.name])}
+      trailing={
+        <StatusBadge
+          label={since ? formatDuration(now - toEpochMs(since), t) : t('staff.deviceStatus.offline')}
+          tone="critical"
+        />
+      }
       onPress={() => openSite(device.siteId)}
     />
   );

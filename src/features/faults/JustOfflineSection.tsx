@@ -26,7 +26,7 @@ export function JustOfflineSection({ devices }: { devices: readonly FaultyDevice
       ) : (
         <ListCard>
           {cameras.slice(0, MAX_ROW_COUNT).map((camera) => (
-            <OfflineCameraRow key={camera.id} device={camera} />
+            <OfflineCameraRow key={camera.id} {...camera} />
           ))}
           {cameras.length > MAX_ROW_COUNT && (
             <Button

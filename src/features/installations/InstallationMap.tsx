@@ -69,41 +69,43 @@ export const InstallationMap = memo(function InstallationMap({
   if (!allSites.data || ownSites.isLoading) return <ResourceFallback resource={allSites} skeleton={<MapSkeleton />} />;
 
   return (
-    <ClusteredMap
-      items={items}
-      label={t('staff.map.label')}
-      getItemLabel={getItemLabel}
-      getLegendLabel={getLegendLabel}
-      selectedId={selectedId}
-      onSelect={setSelectedId}
-      renderCard={({ site }) => <SiteMapCard site={site} />}
-      renderRow={({ site }, select) => <SiteRow site={site} onlineTone={onlineTone} showsSystemType onPress={select} />}
-      fitKey={isSearching ? [searchText, roadNo, systemType, items.length].join('|') : undefined}
-      initialRegion={ownRegion}
-      overlay={
-        <>
-          {isSearching && (
-            <RoadChoices
-              sites={sitesOfType}
-              value={roadNo}
-              onChange={(choice) => setRoadChoice({ searchText, roadNo: choice })}
-            />
-          )}
-          <StaffNotices resource={matches.data ? matches : { ...allSites, failure: matches.failure }} />
-          {matches.data && items.length === 0 && (
-            <NoticeBanner
-              icon="search-outline"
-              tone="accent"
-              message={
-                isSearching && matches.data.length === 0
-                  ? t('staff.map.noMatch', { text: searchText })
-                  : t('staff.map.noSites')
-              }
-            />
-          )}
-        </>
-      }
-    />
+    <>
+      {isSearching && (
+        <RoadChoices
+          sites={sitesOfType}
+          value={roadNo}
+          onChange={(choice) => setRoadChoice({ searchText, roadNo: choice })}
+        />
+      )}
+      <ClusteredMap
+        items={items}
+        label={t('staff.map.label')}
+        getItemLabel={getItemLabel}
+        getLegendLabel={getLegendLabel}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+        renderCard={({ site }) => <SiteMapCard site={site} />}
+        renderRow={({ site }, select) => <SiteRow {...site} onlineTone={onlineTone} showsSystemType onPress={select} />}
+        fitKey={isSearching ? [searchText, roadNo, systemType, items.length].join('|') : undefined}
+        initialRegion={ownRegion}
+        overlay={
+          <>
+            <StaffNotices resource={matches.data ? matches : { ...allSites, failure: matches.failure }} />
+            {matches.data && items.length === 0 && (
+              <NoticeBanner
+                icon="search-outline"
+                tone="accent"
+                message={
+                  isSearching && matches.data.length === 0
+                    ? t('staff.map.noMatch', { text: searchText })
+                    : t('staff.map.noSites')
+                }
+              />
+            )}
+          </>
+        }
+      />
+    </>
   );
 });
 

@@ -1,12 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { FilterChips } from '../../components/ui';
+import { FilterMenu } from '../../components/filters';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useProvinces } from '../../hooks/useOverview';
+import { countByKey } from '../../lib/countByKey';
 import { getLocalizedName, joinDetails } from '../../lib/format';
 import type { Site } from '../../services/api/types';
-import { listRoadChoices } from './siteMapItems';
+import { spacing } from '../../theme';
 
 interface RoadChoicesProps {
   sites: readonly Site[];
@@ -19,19 +21,28 @@ export function RoadChoices({ sites, value, onChange }: RoadChoicesProps): React
   const { t } = useTranslation();
   const language = useLanguage();
   const provinces = useProvinces();
-  const roads = useMemo(() => listRoadChoices(sites), [sites]);
+  const roads = useMemo(() => countByKey(sites, (site) => site.roadNo), [sites]);
   if (roads.length < 2) return null;
 
-  const options = roads.map(({ roadNo, province: code }) => {
-    const province = provinces.get(code);
-    return { value: roadNo, label: joinDetails([roadNo, province && getLocalizedName(province, language)]) };
-  });
+  function getRoadLabel(roadNo: string): string {
+    const province = provinces.get(sites.find((site) => site.roadNo === roadNo)?.province ?? '');
+    return joinDetails([roadNo, province && getLocalizedName(province, language)]);
+  }
+
   return (
-    <FilterChips
-      label={t('staff.map.roadChoice')}
-      options={[{ value: null, label: t('staff.map.allMatches') }, ...options]}
-      value={value}
-      onChange={onChange}
-    />
+    <View style={styles.menu}>
+      <FilterMenu
+        title={t('staff.map.roadChoice')}
+        allLabel={t('staff.map.allMatches', { count: roads.length })}
+        options={roads}
+        getLabel={getRoadLabel}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  menu: { alignItems: 'flex-start', paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -6,11 +6,11 @@ import { Button, IconLabel, StatusBadge, SummaryCard } from '../../components/ui
 import { useAreaCodes } from '../../hooks/staff/useAreaCodes';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useProvinceName } from '../../hooks/useOverview';
-import { getLocalizedName, joinDetails } from '../../lib/format';
+import { getLocalizedName } from '../../lib/format';
 import type { Site } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { useOnlineTone } from '../faults/useStatusAge';
-import { describeFaultyDevices } from '../sites/describeSite';
+import { describeFaultyDevices, describeSiteLocation } from '../sites/describeSite';
 import { openInMaps } from '../sites/openInMaps';
 import { useOpenSite } from '../sites/useOpenSite';
 import { SYSTEM_ICONS } from '../systems/systemTypes';
@@ -30,7 +30,7 @@ export function SiteMapCard({ site }: { site: Site }): ReactElement {
       icon={SYSTEM_ICONS[site.systemType]}
       tone={isFaulty ? 'critical' : 'accent'}
       title={name}
-      subtitle={joinDetails([site.roadNo, provinceName])}
+      subtitle={describeSiteLocation(site, t, provinceName)}
       badge={<StatusBadge label={t(`staff.siteStatus.${site.status}`)} tone={isFaulty ? 'critical' : onlineTone} />}
       value={t(`staff.systemType.${site.systemType}`)}
       footnote={describeFaultyDevices(site, t)}
@@ -54,5 +54,5 @@ export function SiteMapCard({ site }: { site: Site }): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 120 },
+  action: { flexGrow: 1 },
 });

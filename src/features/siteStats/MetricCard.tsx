@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
     marginTop: -spacing.sm,
+    marginBottom: spacing.xs,
   },
 });

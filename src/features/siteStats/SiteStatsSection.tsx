@@ -6,9 +6,11 @@ import { CardSkeleton, EmptyStateView, FilterChips, ResourceView, SectionHeading
 import type { Resource } from '../../hooks/useResource';
 import type { SiteStats, StatsRange, SystemType } from '../../services/api/types';
 import { MetricCard } from './MetricCard';
-import { sortMetrics } from './metrics';
+import { LEADING_METRICS, sortMetrics } from './metrics';
 
 const RANGES: readonly StatsRange[] = ['24h', '7d', '30d'];
+/** About the height of a loaded card's body, so that the page does not jump when the period changes. */
+const SKELETON_HEIGHT = CHART_HEIGHT + 40;
 
 interface SiteStatsSectionProps {
   stats: Resource<SiteStats>;
@@ -28,7 +30,16 @@ export function SiteStatsSection({ stats, systemType, range, onRangeChange }: Si
         value={range}
         onChange={onRangeChange}
       />
-      <ResourceView resource={stats} skeleton={<CardSkeleton height={CHART_HEIGHT} />}>
+      <ResourceView
+        resource={stats}
+        skeleton={
+          <>
+            {LEADING_METRICS[systemType].map((metric) => (
+              <CardSkeleton key={metric} height={SKELETON_HEIGHT} />
+            ))}
+          </>
+        }
+      >
         {({ metrics, bucketSize }) =>
           metrics.length === 0 ? (
             <EmptyStateView

@@ -21,7 +21,7 @@ const KNOWN_METRICS = [
 type KnownMetric = (typeof KNOWN_METRICS)[number];
 
 /** The metrics that matter most for each system type, in the order of their charts. */
-const LEADING_METRICS: Record<SystemType, readonly KnownMetric[]> = {
+export const LEADING_METRICS: Record<SystemType, readonly KnownMetric[]> = {
   cctv: ['availabilityPercent'],
   incident: ['incidentCount', 'speedKmh'],
   counting: ['vehicleCount', 'speedKmh'],

@@ -46,9 +46,7 @@ export function SiteDevicesSection({ site }: { site: SiteDetail }): ReactElement
             icon={icon}
             tone={tones[status]}
             title={name}
-            subtitle={
-              since ? t('staff.sinceSentence', { time: formatTimestamp(since, now, language) }) : t('staff.camera')
-            }
+            subtitle={since ? t('staff.since', { time: formatTimestamp(since, now, language) }) : undefined}
             trailing={<StatusBadge label={t(`staff.deviceStatus.${status}`)} tone={tones[status]} />}
           />
         ))}

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, KeyValueRow, ListCard, SectionHeading } from '../../components/ui';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useProvinceName } from '../../hooks/useOverview';
+import { getLocalizedName } from '../../lib/format';
 import type { SiteDetail } from '../../services/api/types';
 import { describeSiteLocation } from './describeSite';
 
@@ -16,12 +18,14 @@ interface SiteInformationSectionProps {
 
 export function SiteInformationSection({ site, onOpenInMaps }: SiteInformationSectionProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const provinceName = useProvinceName(site.province);
 
   return (
     <>
       <SectionHeading title={t('staff.site.information')} />
       <ListCard>
+        <KeyValueRow label={t('staff.site.name')} value={getLocalizedName(site, language)} />
         <KeyValueRow label={t('staff.filter.road')} value={describeSiteLocation(site, t)} />
         {provinceName && <KeyValueRow label={t('staff.filter.province')} value={provinceName} />}
         <KeyValueRow label={t('staff.site.area')} value={site.areaCode} />

@@ -7,6 +7,7 @@ import { Button, CardRow, EmptyStateView, useScrollProps } from '../../component
 import { useSites } from '../../hooks/staff/useSites';
 import type { SystemType } from '../../services/api/types';
 import { spacing } from '../../theme';
+import { LIST_WINDOW_SIZE } from '../faults/listWindow';
 import { StaffListFallback } from '../faults/StaffListFallback';
 import { StaffNotices } from '../faults/StaffNotices';
 import { useOnlineTone } from '../faults/useStatusAge';
@@ -41,6 +42,7 @@ export const SiteList = memo(function SiteList({ systemType, searchText, onClear
   return (
     <FlatList
       {...scrollProps}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       data={sites}
       keyExtractor={(site) => site.id}
@@ -67,7 +69,7 @@ export const SiteList = memo(function SiteList({ systemType, searchText, onClear
       }
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === sites.length - 1}>
-          <SiteRow site={item} onlineTone={onlineTone} showsSystemType={systemType === undefined} onPress={openSite} />
+          <SiteRow {...item} onlineTone={onlineTone} showsSystemType={systemType === undefined} onPress={openSite} />
         </CardRow>
       )}
     />

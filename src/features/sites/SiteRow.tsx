@@ -8,20 +8,20 @@ import { getLocalizedName, joinDetails } from '../../lib/format';
 import type { Site } from '../../services/api/types';
 import type { Tone } from '../../theme';
 import { SYSTEM_ICONS } from '../systems/systemTypes';
+import { describeSiteLocation } from './describeSite';
 
-interface SiteRowProps {
-  site: Site;
+interface SiteRowProps extends Site {
   onlineTone: Tone;
-  /** Names the system type in place of the province, for a list of several types. */
+  /** Names the system type in place of the kilometre, for a list of several types. */
   showsSystemType?: boolean;
   onPress: (siteId: string) => void;
 }
 
 export const SiteRow = memo(function SiteRow({
-  site,
   onlineTone,
   showsSystemType = false,
   onPress,
+  ...site
 }: SiteRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -33,9 +33,11 @@ export const SiteRow = memo(function SiteRow({
       icon={SYSTEM_ICONS[site.systemType]}
       tone={isFaulty ? 'critical' : 'accent'}
       title={getLocalizedName(site, language)}
-      subtitle={joinDetails(
-        showsSystemType ? [t(`staff.systemType.${site.systemType}`), site.roadNo] : [site.roadNo, provinceName],
-      )}
+      subtitle={
+        showsSystemType
+          ? joinDetails([t(`staff.systemType.${site.systemType}`), site.roadNo])
+          : describeSiteLocation(site, t, provinceName)
+      }
       trailing={<StatusBadge label={t(`staff.siteStatus.${site.status}`)} tone={isFaulty ? 'critical' : onlineTone} />}
       onPress={() => onPress(site.id)}
     />

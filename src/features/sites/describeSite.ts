@@ -3,14 +3,15 @@ import type { TFunction } from 'i18next';
 import { formatKilometerPost, joinDetails } from '../../lib/format';
 import type { Site } from '../../services/api/types';
 
-/** "อย.4005 · km 12+500". */
+/** "อย.4005 · km 12+500", or the road and `provinceName` where the kilometre is unknown. */
 export function describeSiteLocation(
   { roadNo, kilometer }: { roadNo: string; kilometer?: number | null },
   t: TFunction,
+  provinceName?: string | null,
 ): string {
   return joinDetails([
     roadNo,
-    typeof kilometer === 'number' && t('common.kilometer', { post: formatKilometerPost(kilometer) }),
+    typeof kilometer === 'number' ? t('common.kilometer', { post: formatKilometerPost(kilometer) }) : provinceName,
   ]);
 }
 

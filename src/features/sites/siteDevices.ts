@@ -25,7 +25,7 @@ export function listSiteDevices({ equipment, cameras }: SiteDetail, t: TFunction
     })),
     ...cameras.map(({ id, name, online, offlineSince }): SiteDevice => ({
       key: getDeviceKey({ deviceType: 'camera', id }),
-      name,
+      name: t('staff.cameraNamed', { name }),
       icon: online ? 'videocam' : 'videocam-off',
       status: online ? 'online' : 'offline',
       since: offlineSince,

@@ -7,10 +7,8 @@ export const staff = {
     'Your account has no area yet, so there are no devices to show. Ask the web system’s administrator to add one.',
   statusStale: 'Device status was last updated {{time}}. It may have changed since.',
   statusNeverChecked: 'The web system has not reported any device status yet.',
-  since: 'since {{time}}',
-  sinceSentence: 'Since {{time}}',
-  startUnknown: 'Start time unknown',
-  camera: 'Camera',
+  since: 'Since {{time}}',
+  cameraNamed: 'Camera, {{name}}',
   siteDown: 'Everything at this site is down',
   siteDownHint: 'Check its power or network first.',
   deviceStatus: {
@@ -51,7 +49,7 @@ export const staff = {
     lightSensor: 'Light sensor',
   },
   home: {
-    checkedAt: 'checked {{time}}',
+    checkedAt: 'checked at {{time}}',
     title: 'Devices in your area',
     faultyCount_one: '{{count, number}} device not working',
     faultyCount_other: '{{count, number}} devices not working',
@@ -110,6 +108,7 @@ export const staff = {
     devices: 'Devices',
     noDevices: 'No devices are registered at this site',
     information: 'Site information',
+    name: 'Name',
     area: 'Area',
     siteId: 'Site ID',
     coordinates: 'Coordinates',
@@ -185,7 +184,7 @@ export const staff = {
   map: {
     label: 'Map of installations',
     roadChoice: 'Matching roads',
-    allMatches: 'All matches',
+    allMatches: 'All {{count, number}} matching roads',
     outsideArea: 'This site is outside your area. Its details are open to the staff of area {{code}}.',
     staleCount: '{{count, number}} not recently checked',
     noSites: 'No sites to show.',

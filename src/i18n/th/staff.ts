@@ -9,9 +9,7 @@ export const staff: typeof english = {
   statusStale: 'สถานะอุปกรณ์อัปเดตล่าสุด {{time}} ตอนนี้อาจเปลี่ยนไปแล้ว',
   statusNeverChecked: 'ระบบเว็บยังไม่เคยรายงานสถานะอุปกรณ์',
   since: 'ตั้งแต่ {{time}}',
-  sinceSentence: 'ตั้งแต่ {{time}}',
-  startUnknown: 'ไม่ทราบเวลาเริ่ม',
-  camera: 'กล้อง',
+  cameraNamed: 'กล้อง {{name}}',
   siteDown: 'อุปกรณ์ทั้งหมดของจุดนี้ใช้งานไม่ได้',
   siteDownHint: 'ตรวจสอบไฟฟ้าหรือเครือข่ายก่อน',
   deviceStatus: {
@@ -111,6 +109,7 @@ export const staff: typeof english = {
     devices: 'อุปกรณ์',
     noDevices: 'ยังไม่มีอุปกรณ์ลงทะเบียนที่จุดนี้',
     information: 'ข้อมูลจุดติดตั้ง',
+    name: 'ชื่อ',
     area: 'พื้นที่',
     siteId: 'รหัสจุดติดตั้ง',
     coordinates: 'พิกัด',
@@ -186,7 +185,7 @@ export const staff: typeof english = {
   map: {
     label: 'แผนที่จุดติดตั้ง',
     roadChoice: 'ถนนที่ตรงกับคำค้น',
-    allMatches: 'ทุกสายที่พบ',
+    allMatches: 'ถนนที่พบทั้ง {{count, number}} สาย',
     outsideArea: 'จุดนี้อยู่นอกพื้นที่ของคุณ ดูรายละเอียดได้เฉพาะเจ้าหน้าที่พื้นที่ {{code}}',
     staleCount: 'ไม่มีสถานะล่าสุด {{count, number}}',
     noSites: 'ไม่มีจุดติดตั้งให้แสดง',
