@@ -530,7 +530,22 @@ components:
     RoadNumber: { type: string, minLength: 1, maxLength: 32 }
     ProblemCode:
       type: string
-      enum: [invalid_request, request_too_large, not_found, no_reading, method_not_allowed, unauthorized, invalid_credentials, no_staff_access, outside_area, throttled, camera_unavailable, unavailable, internal]
+      enum:
+        [
+          invalid_request,
+          request_too_large,
+          not_found,
+          no_reading,
+          method_not_allowed,
+          unauthorized,
+          invalid_credentials,
+          no_staff_access,
+          outside_area,
+          throttled,
+          camera_unavailable,
+          unavailable,
+          internal,
+        ]
     Problem:
       type: object
       additionalProperties: false
@@ -568,7 +583,8 @@ components:
     Point:
       type: object
       additionalProperties: false
-      required: [id, layer, name, nameEn, roadNo, province, district, kilometer, lat, lng, status, updatedAt, latestReading]
+      required:
+        [id, layer, name, nameEn, roadNo, province, district, kilometer, lat, lng, status, updatedAt, latestReading]
       properties:
         id: { type: string }
         layer: { $ref: '#/components/schemas/Layer' }
@@ -581,7 +597,12 @@ components:
         lat: { type: number }
         lng: { type: number }
         status: { $ref: '#/components/schemas/PointStatus' }
-        updatedAt: { type: [string, 'null'], format: date-time, description: 'Time of the latest reading; for traffic, the end of its hour. Null for signals, lighting and no reading.' }
+        updatedAt:
+          {
+            type: [string, 'null'],
+            format: date-time,
+            description: 'Time of the latest reading; for traffic, the end of its hour. Null for signals, lighting and no reading.',
+          }
         latestReading: { oneOf: [{ $ref: '#/components/schemas/LatestReading' }, { type: 'null' }] }
     LatestReading:
       oneOf:
@@ -670,7 +691,12 @@ components:
         peakRatio: { type: [number, 'null'], description: 'Unrounded; null when usualPeakTotal is 0.' }
         trafficLevel: { oneOf: [{ $ref: '#/components/schemas/TrafficLevel' }, { type: 'null' }] }
         byType: { type: object, additionalProperties: { type: integer } }
-        history: { type: array, items: { $ref: '#/components/schemas/TrafficBucket' }, description: 'The 24 hours that end with hourStart, oldest first.' }
+        history:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/TrafficBucket' },
+            description: 'The 24 hours that end with hourStart, oldest first.',
+          }
     TrafficBucket:
       type: object
       additionalProperties: false
@@ -690,7 +716,12 @@ components:
         waterChangeCmPerHour: { type: [number, 'null'] }
         trend: { oneOf: [{ $ref: '#/components/schemas/FloodTrend' }, { type: 'null' }] }
         readAt: { type: string, format: date-time }
-        history: { type: array, items: { $ref: '#/components/schemas/FloodSample' }, description: 'Readings of the 24 hours that end at readAt, oldest first.' }
+        history:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/FloodSample' },
+            description: 'Readings of the 24 hours that end at readAt, oldest first.',
+          }
     FloodSample:
       type: object
       additionalProperties: false
@@ -711,7 +742,12 @@ components:
         stationName: { type: string }
         source: { type: string }
         measuredAt: { type: string, format: date-time }
-        history: { type: array, items: { $ref: '#/components/schemas/AirSample' }, description: 'Readings of the 24 hours that end at measuredAt, oldest first.' }
+        history:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/AirSample' },
+            description: 'Readings of the 24 hours that end at measuredAt, oldest first.',
+          }
     AirSample:
       type: object
       additionalProperties: false
@@ -751,7 +787,12 @@ components:
         roadNo: { type: string }
         name: { type: [string, 'null'], description: 'Null when the road is not in the register.' }
         nameEn: { type: [string, 'null'] }
-        provinces: { type: array, items: { type: string }, description: 'Codes of the provinces of its points or, without points, of the province that its prefix names.' }
+        provinces:
+          {
+            type: array,
+            items: { type: string },
+            description: 'Codes of the provinces of its points or, without points, of the province that its prefix names.',
+          }
         pointCount: { type: integer }
     Province:
       type: object
@@ -781,8 +822,14 @@ components:
         lat: { type: number }
         lng: { type: number }
         pointCounts: { $ref: '#/components/schemas/PointCounts' }
-        floodedReadTimes: { type: array, items: { type: string, format: date-time }, description: 'The reading time of each point last read as flooded or impassable.' }
-        latestFloodReadAt: { type: [string, 'null'], format: date-time, description: 'The newest flood reading of any level.' }
+        floodedReadTimes:
+          {
+            type: array,
+            items: { type: string, format: date-time },
+            description: 'The reading time of each point last read as flooded or impassable.',
+          }
+        latestFloodReadAt:
+          { type: [string, 'null'], format: date-time, description: 'The newest flood reading of any level.' }
     PointCounts:
       type: object
       additionalProperties: false
@@ -852,9 +899,19 @@ components:
       required: [areaCodes, statusCheckedAt, deviceCounts, faultyDevices]
       properties:
         areaCodes: { type: array, items: { type: string }, description: 'The current areas of the account.' }
-        statusCheckedAt: { type: [string, 'null'], format: date-time, description: 'When the web system last wrote any device status.' }
+        statusCheckedAt:
+          {
+            type: [string, 'null'],
+            format: date-time,
+            description: 'When the web system last wrote any device status.',
+          }
         deviceCounts: { $ref: '#/components/schemas/DeviceCounts' }
-        faultyDevices: { type: array, items: { $ref: '#/components/schemas/FaultyDevice' }, description: 'Most recent failure first; unknown start last.' }
+        faultyDevices:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/FaultyDevice' },
+            description: 'Most recent failure first; unknown start last.',
+          }
     DeviceCounts:
       type: object
       additionalProperties: false
@@ -912,7 +969,8 @@ components:
     SiteDetail:
       type: object
       additionalProperties: false
-      required: [id, systemType, name, nameEn, roadNo, kilometer, province, areaCode, lat, lng, status, equipment, cameras]
+      required:
+        [id, systemType, name, nameEn, roadNo, kilometer, province, areaCode, lat, lng, status, equipment, cameras]
       properties:
         id: { type: string }
         systemType: { $ref: '#/components/schemas/SystemType' }
@@ -940,7 +998,22 @@ components:
     Camera:
       type: object
       additionalProperties: false
-      required: [id, name, siteId, siteName, siteNameEn, roadNo, areaCode, online, offlineSince, streamUrl, lastImageUrl, lastImageAt, mediaExpiresAt]
+      required:
+        [
+          id,
+          name,
+          siteId,
+          siteName,
+          siteNameEn,
+          roadNo,
+          areaCode,
+          online,
+          offlineSince,
+          streamUrl,
+          lastImageUrl,
+          lastImageAt,
+          mediaExpiresAt,
+        ]
       properties:
         id: { type: string }
         name: { type: string }
@@ -950,7 +1023,8 @@ components:
         roadNo: { type: string }
         areaCode: { type: string }
         online: { type: boolean }
-        offlineSince: { type: [string, 'null'], format: date-time, description: 'Null while online, or when the start is unknown.' }
+        offlineSince:
+          { type: [string, 'null'], format: date-time, description: 'Null while online, or when the start is unknown.' }
         streamUrl: { type: [string, 'null'], description: 'Path and query on this server.' }
         lastImageUrl: { type: [string, 'null'], description: 'Path and query on this server.' }
         lastImageAt: { type: [string, 'null'], format: date-time }
@@ -958,7 +1032,23 @@ components:
     CameraAlert:
       type: object
       additionalProperties: false
-      required: [id, cameraId, cameraName, siteId, siteName, siteNameEn, roadNo, areaCode, openedAt, offlineSince, severity, acknowledgedOnWeb, siteDeviceCount, siteFaultyDeviceCount]
+      required:
+        [
+          id,
+          cameraId,
+          cameraName,
+          siteId,
+          siteName,
+          siteNameEn,
+          roadNo,
+          areaCode,
+          openedAt,
+          offlineSince,
+          severity,
+          acknowledgedOnWeb,
+          siteDeviceCount,
+          siteFaultyDeviceCount,
+        ]
       properties:
         id: { type: string }
         cameraId: { type: string }
@@ -968,7 +1058,12 @@ components:
         siteNameEn: { type: [string, 'null'] }
         roadNo: { type: string }
         areaCode: { type: string }
-        openedAt: { type: [string, 'null'], format: date-time, description: 'Where the web system raised no alert, equal to offlineSince.' }
+        openedAt:
+          {
+            type: [string, 'null'],
+            format: date-time,
+            description: 'Where the web system raised no alert, equal to offlineSince.',
+          }
         offlineSince: { type: [string, 'null'], format: date-time }
         severity: { type: integer, minimum: 1, maximum: 3 }
         acknowledgedOnWeb: { type: boolean }
@@ -982,7 +1077,12 @@ components:
         siteId: { type: string }
         areaCode: { type: string }
         range: { $ref: '#/components/schemas/StatsRange' }
-        bucketSize: { type: string, enum: [hour, day], description: 'Hours for 24h; otherwise days in Asia/Bangkok. The last bucket is the current one.' }
+        bucketSize:
+          {
+            type: string,
+            enum: [hour, day],
+            description: 'Hours for 24h; otherwise days in Asia/Bangkok. The last bucket is the current one.',
+          }
         metrics: { type: array, items: { $ref: '#/components/schemas/MetricSeries' } }
     MetricSeries:
       type: object
