@@ -2,103 +2,41 @@ package media
 
 import (
 	"context"
-	"math"
-	"sync"
 	"time"
 
-	"github.com/hashicorp/golang-lru/v2/simplelru"
-	"golang.org/x/sync/singleflight"
+	"kilopost/internal/cache"
 )
 
-// entryOverheadBytes approximates the bookkeeping of an entry, so that empty entries are bounded too.
-const entryOverheadBytes = 256
-
-// cacheEntry is the outcome of one upstream fetch: a playlist, a file or an error.
-type cacheEntry struct {
-	playlist  playlist
-	file      Response
-	err       error
-	expiresAt time.Time
+// fetchOutcome is what one upstream fetch gave: a playlist, a file or an error. Errors are cached too.
+type fetchOutcome struct {
+	playlist playlist
+	file     Response
+	err      error
 }
 
-func getEntrySize(key string, entry cacheEntry) int64 {
-	return int64(entryOverheadBytes + len(key) + len(entry.playlist.template) + cap(entry.file.Body))
-}
+type cacheEntry = cache.Entry[fetchOutcome]
 
-// fetchCache shares upstream fetches, both in flight and finished, within a size bound.
-type fetchCache struct {
-	now      func() time.Time
-	maxBytes int64
-	inFlight singleflight.Group
-
-	mutex     sync.Mutex
-	entries   *simplelru.LRU[string, cacheEntry]
-	sizeBytes int64
-}
-
-func newFetchCache(maxBytes int64, now func() time.Time) (*fetchCache, error) {
-	cache := &fetchCache{now: now, maxBytes: maxBytes}
-	var err error
-	cache.entries, err = simplelru.NewLRU(math.MaxInt, func(key string, entry cacheEntry) {
-		cache.sizeBytes -= getEntrySize(key, entry)
-	})
-	return cache, err
-}
-
-// getOrLoad returns the entry for key, calling load at most once for all concurrent callers.
-// load outlives ctx, so a viewer who leaves does not fail the others.
-func (c *fetchCache) getOrLoad(ctx context.Context, key string, load func() cacheEntry) (cacheEntry, error) {
-	if entry, isFound := c.getEntry(key); isFound {
-		return entry, entry.err
+// getOrLoad shares one call of load among all viewers, both while it runs and until its entry expires.
+func (r *Relay) getOrLoad(ctx context.Context, key string, load func() cacheEntry) (fetchOutcome, error) {
+	outcome, err := r.cache.GetOrLoad(ctx, key, func() (cacheEntry, error) { return load(), nil })
+	if err != nil {
+		return fetchOutcome{}, err
 	}
-	results := c.inFlight.DoChan(key, func() (any, error) {
-		// Another load may have finished since the lookup above.
-		entry, isFound := c.getEntry(key)
-		if !isFound {
-			entry = load()
-			c.setEntry(key, entry)
-		}
-		return entry, entry.err
-	})
-	select {
-	case result := <-results:
-		return result.Val.(cacheEntry), result.Err
-	case <-ctx.Done():
-		return cacheEntry{}, ctx.Err()
+	return outcome, outcome.err
+}
+
+func (r *Relay) newEntry(outcome fetchOutcome, ttl time.Duration) cacheEntry {
+	sizeBytes := len(outcome.playlist.template) + cap(outcome.file.Body)
+	return cacheEntry{Value: outcome, SizeBytes: int64(sizeBytes), ExpiresAt: r.now().Add(ttl)}
+}
+
+func (r *Relay) newPlaylistEntry(rewritten playlist, err error) cacheEntry {
+	switch {
+	case err != nil:
+		return r.newEntry(fetchOutcome{err: err}, failureTTL)
+	case rewritten.isMultivariant:
+		return r.newEntry(fetchOutcome{playlist: rewritten}, multivariantTTL)
+	default:
+		return r.newEntry(fetchOutcome{playlist: rewritten}, mediaPlaylistTTL)
 	}
-}
-
-func (c *fetchCache) getEntry(key string) (cacheEntry, bool) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	entry, isFound := c.entries.Get(key)
-	return entry, isFound && c.now().Before(entry.expiresAt)
-}
-
-func (c *fetchCache) setEntry(key string, entry cacheEntry) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.entries.Remove(key)
-	c.entries.Add(key, entry)
-	c.sizeBytes += getEntrySize(key, entry)
-
-	for {
-		_, oldest, isFound := c.entries.GetOldest()
-		if !isFound || (c.sizeBytes <= c.maxBytes && c.now().Before(oldest.expiresAt)) {
-			return
-		}
-		c.entries.RemoveOldest()
-	}
-}
-
-func (c *fetchCache) removeEntry(key string) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.entries.Remove(key)
-}
-
-func (c *fetchCache) getSizeBytes() int64 {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	return c.sizeBytes
 }

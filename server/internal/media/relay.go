@@ -4,10 +4,11 @@ package media
 
 import (
 	"context"
-	"fmt"
 	"net/url"
 	"strings"
 	"time"
+
+	"kilopost/internal/cache"
 )
 
 // URIs are relative, so they also work behind a path prefix. The entry playlist is served at
@@ -43,7 +44,7 @@ type Response struct {
 // Relay is safe for concurrent use. The caller authorizes each request.
 type Relay struct {
 	codec    *referenceCodec
-	cache    *fetchCache
+	cache    *cache.Cache[fetchOutcome]
 	upstream *upstreamClient
 	now      func() time.Time
 }
@@ -57,25 +58,25 @@ func NewRelay(options Options) (*Relay, error) {
 	if err != nil {
 		return nil, err
 	}
-	cache, err := newFetchCache(maxCacheBytes, options.Now)
-	if err != nil {
-		return nil, fmt.Errorf("create media cache: %w", err)
-	}
-	upstream := newUpstreamClient(options.AllowedHosts, maxDownloadBytes)
-	return &Relay{codec: codec, cache: cache, upstream: upstream, now: options.Now}, nil
+	return &Relay{
+		codec:    codec,
+		cache:    cache.New[fetchOutcome](maxCacheBytes, options.Now),
+		upstream: newUpstreamClient(options.AllowedHosts, maxDownloadBytes),
+		now:      options.Now,
+	}, nil
 }
 
 // CacheSizeBytes returns the current size of the cache.
 func (r *Relay) CacheSizeBytes() int64 {
-	return r.cache.getSizeBytes()
+	return r.cache.GetSizeBytes()
 }
 
 // GetPlaylist returns the camera's entry playlist, with token in every URI.
 func (r *Relay) GetPlaylist(ctx context.Context, stream Source, token string) (Response, error) {
-	entry, err := r.cache.getOrLoad(ctx, getEntryPlaylistKey(stream), func() cacheEntry {
+	outcome, err := r.getOrLoad(ctx, getEntryPlaylistKey(stream), func() cacheEntry {
 		return r.newPlaylistEntry(r.fetchEntryPlaylist(stream))
 	})
-	return renderPlaylist(entry.playlist, token), err
+	return renderPlaylist(outcome.playlist, token), err
 }
 
 // GetResource returns a playlist, segment, key or map that one of the camera's playlists named.
@@ -87,25 +88,25 @@ func (r *Relay) GetResource(ctx context.Context, stream Source, reference Refere
 
 	key := "resource " + reference.ID
 	if target.IsPlaylist {
-		entry, err := r.cache.getOrLoad(ctx, key, func() cacheEntry {
+		outcome, err := r.getOrLoad(ctx, key, func() cacheEntry {
 			variant, _, err := r.fetchPlaylist(stream, target.URL, nestedURIPrefix)
 			r.updateMultivariant(stream, reference, err == nil)
 			return r.newPlaylistEntry(variant, err)
 		})
-		return renderPlaylist(entry.playlist, token), err
+		return renderPlaylist(outcome.playlist, token), err
 	}
-	entry, err := r.cache.getOrLoad(ctx, key, func() cacheEntry {
+	outcome, err := r.getOrLoad(ctx, key, func() cacheEntry {
 		return r.loadFile(stream, target, maxSegmentBytes, detectSegmentType, segmentTTL)
 	})
-	return entry.file, err
+	return outcome.file, err
 }
 
 // GetImage returns the camera's still image.
 func (r *Relay) GetImage(ctx context.Context, image Source) (Response, error) {
-	entry, err := r.cache.getOrLoad(ctx, "image "+image.CameraID+" "+image.URL, func() cacheEntry {
+	outcome, err := r.getOrLoad(ctx, "image "+image.CameraID+" "+image.URL, func() cacheEntry {
 		return r.loadFile(image, resource{URL: image.URL}, maxImageBytes, detectImageType, imageTTL)
 	})
-	return entry.file, err
+	return outcome.file, err
 }
 
 func getEntryPlaylistKey(stream Source) string {
@@ -153,24 +154,13 @@ func (r *Relay) newPlaylistSource(stream Source, requestedURL string, baseURL *u
 // works, so that new viewers join that session, and drops it when the session has ended.
 func (r *Relay) updateMultivariant(stream Source, variant Reference, isVariantAvailable bool) {
 	key := getEntryPlaylistKey(stream)
-	entry, isFound := r.cache.getEntry(key)
+	outcome, isFound := r.cache.Get(key)
 	switch {
-	case !isFound || !strings.Contains(entry.playlist.template, variant.ID):
+	case !isFound || !strings.Contains(outcome.playlist.template, variant.ID):
 	case isVariantAvailable:
-		r.cache.setEntry(key, r.newPlaylistEntry(entry.playlist, nil))
+		r.cache.Set(key, r.newPlaylistEntry(outcome.playlist, nil))
 	default:
-		r.cache.removeEntry(key)
-	}
-}
-
-func (r *Relay) newPlaylistEntry(rewritten playlist, err error) cacheEntry {
-	switch {
-	case err != nil:
-		return r.newFailureEntry(err)
-	case rewritten.isMultivariant:
-		return cacheEntry{playlist: rewritten, expiresAt: r.now().Add(multivariantTTL)}
-	default:
-		return cacheEntry{playlist: rewritten, expiresAt: r.now().Add(mediaPlaylistTTL)}
+		r.cache.Remove(key)
 	}
 }
 
@@ -179,15 +169,11 @@ func (r *Relay) loadFile(
 ) cacheEntry {
 	result, err := r.upstream.fetch(fetchRequest{source: source, target: target, maxBytes: maxBytes, timeout: fileTimeout})
 	if err != nil {
-		return r.newFailureEntry(err)
+		return r.newEntry(fetchOutcome{err: err}, failureTTL)
 	}
 	contentType, err := detectType(result.body)
 	if err != nil {
-		return r.newFailureEntry(err)
+		return r.newEntry(fetchOutcome{err: err}, failureTTL)
 	}
-	return cacheEntry{file: Response{ContentType: contentType, Body: result.body}, expiresAt: r.now().Add(ttl)}
-}
-
-func (r *Relay) newFailureEntry(err error) cacheEntry {
-	return cacheEntry{err: err, expiresAt: r.now().Add(failureTTL)}
+	return r.newEntry(fetchOutcome{file: Response{ContentType: contentType, Body: result.body}}, ttl)
 }

@@ -2,6 +2,7 @@ package media
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -162,6 +163,21 @@ func TestPlaylistThatGrowsTooMuchWhenRewrittenIsRefused(t *testing.T) {
 	_, err := relay.GetPlaylist(t.Context(), camera.getStream(), testToken)
 
 	require.ErrorContains(t, err, "rewritten playlist exceeds")
+}
+
+func TestCacheStaysWithinItsBound(t *testing.T) {
+	t.Parallel()
+	camera, relay := newTestCamera(t), newTestRelay(t)
+	camera.setBody("/live.m3u8", formatMediaPlaylist(slices.Repeat([]string{"large.ts"}, maxCacheBytes/maxSegmentBytes+2)...))
+	camera.setBody("/large.ts", strings.Repeat("x", maxSegmentBytes))
+
+	for _, reference := range relay.listReferences(t, camera.getStream()) {
+		_, err := relay.GetResource(t.Context(), camera.getStream(), reference, testToken)
+		require.NoError(t, err)
+	}
+
+	require.LessOrEqual(t, relay.CacheSizeBytes(), int64(maxCacheBytes))
+	require.Greater(t, relay.CacheSizeBytes(), int64(maxCacheBytes-2*maxSegmentBytes))
 }
 
 func TestSegmentTypeComesFromItsBytes(t *testing.T) {
