@@ -1,10 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../src/lib/time';
 import { createFloodPoint, createPointRoutes, createProvinceOverview, getTimeMinutesAgo } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem, neverRespond } from './support/serverDouble';
 
 const floodedOverview = [createProvinceOverview({ floodedReadTimes: [getTimeMinutesAgo(5), getTimeMinutesAgo(9)] })];
+
+beforeEach(() => jest.useFakeTimers());
 
 it('tells a new user how to add a pin', async () => {
   await launchApp();
@@ -22,6 +25,17 @@ it('draws the pins before any response', async () => {
   await launchApp({ routes: { '/overview': neverRespond, '/points': neverRespond }, pins: [createFloodPoint()] });
 
   expect(screen.getByText('Flooded, 42 cm, rising')).toBeVisible();
+});
+
+it('marks a card and the headline stale as the clock advances', async () => {
+  const point = createFloodPoint({}, { readAt: getTimeMinutesAgo(119) });
+  await launchApp({ routes: createPointRoutes([point]), pins: [point] });
+  await screen.findByText('อย.4005 is impassable');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+
+  expect(screen.getByText('อย.4005 was impassable')).toBeVisible();
+  expect(screen.getByText(/^Last updated/)).toBeVisible();
 });
 
 it('opens the point that the headline names', async () => {

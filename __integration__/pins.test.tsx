@@ -11,6 +11,8 @@ const point = createFloodPoint();
 const routes = createPointRoutes([point]);
 const url = `kilopost://points/${point.id}`;
 
+beforeEach(() => jest.useFakeTimers());
+
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));

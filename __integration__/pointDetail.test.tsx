@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { formatTimestamp } from '../src/lib/time';
@@ -16,6 +16,8 @@ import {
 import { createProblem, neverRespond, type Routes } from './support/serverDouble';
 
 const UNAVAILABLE_MESSAGE = 'Temporarily unavailable (field network or power)';
+
+beforeEach(() => jest.useFakeTimers());
 
 /** History requests stay pending unless `routes` answers them. */
 async function openPoint(point: Point, { routes, hotline }: { routes?: Routes; hotline?: string } = {}) {
@@ -88,6 +90,15 @@ describe('flood', () => {
     await openPoint(createFloodPoint({}, { passable: null }));
 
     expect(screen.getByText('Not reported whether vehicles can pass.')).toBeVisible();
+  });
+
+  it('draws no water chart for a point that reports no depth', async () => {
+    const point = createFloodPoint({}, { waterCm: null });
+    const history = [{ readAt: point.updatedAt, level: 'flooded', waterCm: null }];
+
+    await openPoint(point, { routes: { '/flood/flood-1': { ...point.latestReading, history } } });
+
+    await waitFor(() => expect(screen.queryByText('Last 24 hours')).toBeNull());
   });
 
   it('Acceptance check 6: Stale reading', async () => {

@@ -13,6 +13,8 @@ const results: SearchResults = {
   places: [point],
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openSearch(searchRoute: Routes[string] = results) {
   const app = await launchApp({ routes: { ...createPointRoutes([point]), '/search': searchRoute } });
   fireEvent.press(screen.getByRole('button', { name: 'Road, province or place' }));

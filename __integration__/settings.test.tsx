@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { THEMES } from '../src/theme';
 import { launchApp } from './support/launchApp';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openSettings() {
   const app = await launchApp();
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../i18n';
+import type { Road } from '../services/api/types';
 
 const METERS_PER_KILOMETER = 1000;
 
@@ -42,4 +43,9 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
 /** Returns the English name in English where there is one, otherwise the Thai name. */
 export function getLocalizedName(entity: { name: string; nameEn?: string | null }, language: Language): string {
   return language === 'en' && entity.nameEn ? entity.nameEn : entity.name;
+}
+
+/** Returns null for a road that is not in the register. Names in the register can contain line breaks. */
+export function getRoadName({ name, nameEn }: Pick<Road, 'name' | 'nameEn'>, language: Language): string | null {
+  return name === null ? null : getLocalizedName({ name, nameEn }, language).replace(/\s+/g, ' ');
 }

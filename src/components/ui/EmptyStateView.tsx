@@ -21,7 +21,7 @@ export function EmptyStateView({ icon, title, message, children }: EmptyStateVie
       <View style={styles.iconCircle}>
         <Icon name={icon} size={28} color={colors.accent} />
       </View>
-      <Typography variant="bodyStrong" align="center">
+      <Typography variant="bodyStrong" align="center" style={styles.title}>
         {title}
       </Typography>
       {message ? (
@@ -50,5 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.accentTint,
   },
+  title: { maxWidth: 264 },
   actions: { gap: spacing.sm, minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 }));

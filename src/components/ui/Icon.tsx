@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'traffic-light';
@@ -14,7 +14,7 @@ interface IconProps {
 /** A decorative glyph. The control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color }: IconProps): ReactElement {
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {name === 'traffic-light' ? (
         <TrafficLightGlyph size={size} color={color} />
       ) : (
@@ -40,3 +40,5 @@ function TrafficLightGlyph({ size, color }: { size: number; color: string }): Re
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' } });

@@ -10,15 +10,22 @@ interface IconLabelProps {
   icon?: IconName;
   variant?: TextVariant;
   tone?: Tone;
+  maxFontSizeMultiplier?: number;
 }
 
 /** Secondary text, led by an optional icon of the same size and colour. */
-export function IconLabel({ text, icon, variant = 'label', tone = 'neutral' }: IconLabelProps): ReactElement {
+export function IconLabel({
+  text,
+  icon,
+  variant = 'label',
+  tone = 'neutral',
+  ...textProps
+}: IconLabelProps): ReactElement {
   const { foreground } = useTheme().tones[tone];
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} size={textVariants[variant].fontSize + 2} color={foreground} />}
-      <Typography variant={variant} tone={tone} style={styles.text}>
+      <Typography variant={variant} tone={tone} style={styles.text} {...textProps}>
         {text}
       </Typography>
     </View>

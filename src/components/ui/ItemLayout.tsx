@@ -12,26 +12,41 @@ export interface ItemLayoutProps {
   leading?: ReactNode;
   /** Sits at the end of the row, or under the text in a compact layout. */
   trailing?: ReactNode;
+  /** Puts `trailing` on the title's line, which leaves the subtitle the full width. */
+  hasWideSubtitle?: boolean;
   hasChevron?: boolean;
 }
 
 /** The icon, two lines of text and badge that list items and summary cards share. */
-export function ItemLayout({ title, subtitle, leading, trailing, hasChevron = false }: ItemLayoutProps): ReactElement {
+export function ItemLayout({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  hasWideSubtitle = false,
+  hasChevron = false,
+}: ItemLayoutProps): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
+  const position = isCompact ? 'below' : hasWideSubtitle ? 'title' : 'end';
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <Typography numberOfLines={isCompact ? 3 : 2}>{title}</Typography>
+        <View style={styles.titleRow}>
+          <Typography numberOfLines={isCompact ? 3 : 2} style={styles.text}>
+            {title}
+          </Typography>
+          {trailing && position === 'title' ? <View style={styles.titleTrailing}>{trailing}</View> : null}
+        </View>
         {subtitle ? (
           <Typography variant="label" color="textSecondary">
             {subtitle}
           </Typography>
         ) : null}
-        {trailing && isCompact ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        {trailing && position === 'below' ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing && !isCompact ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && position === 'end' ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
     </View>
   );
@@ -40,6 +55,8 @@ export function ItemLayout({ title, subtitle, leading, trailing, hasChevron = fa
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  titleTrailing: { alignItems: 'flex-end', maxWidth: '55%' },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },
   stackedTrailing: {
     flexDirection: 'row',

@@ -51,7 +51,12 @@ interface ScreenScrollViewProps {
 export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
   return (
-    <ScrollView {...scrollProps} contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}>
+    <ScrollView
+      {...scrollProps}
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
+      contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
+    >
       {children}
     </ScrollView>
   );

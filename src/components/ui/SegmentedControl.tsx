@@ -5,6 +5,7 @@ import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme'
 import type { ChoiceProps } from './FilterChips';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 /** A single choice among two or three options, all visible at once. */
 export function SegmentedControl<Value extends string | number>({
@@ -14,6 +15,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -24,7 +26,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Typography
@@ -43,8 +45,9 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.input },
-  target: { flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.card, backgroundColor: colors.input },
+  equalWidth: { flexBasis: 0 },
+  target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -43,7 +43,13 @@ export function SummaryCard({
 }: SummaryCardProps): ReactElement {
   return (
     <CardContainer onPress={onPress} style={styles.card}>
-      <ItemLayout leading={<IconBadge icon={icon} tone={tone} />} title={title} subtitle={subtitle} trailing={badge} />
+      <ItemLayout
+        leading={<IconBadge icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={badge}
+        hasWideSubtitle
+      />
       <View style={styles.valueRow}>
         <Typography
           variant={isValueMissing ? 'label' : 'heading'}

@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { IconName } from './Icon';
 import { ICON_BUTTON_INSET, IconButton } from './IconButton';
 import { IconLabel } from './IconLabel';
 import { Typography } from './Typography';
 import { useIsCompactLayout } from './useIsCompactLayout';
 
-/** The bar does not scroll, so its title grows less than body text does. */
+/** The bar does not scroll, so its text grows less than body text does. */
 const MAX_TITLE_SCALE = 1.4;
 const LONG_TITLE_LENGTH = 24;
 
@@ -28,39 +28,39 @@ export function TitleBar({ title, subtitle, subtitleIcon, onBack, children }: Ti
   const isTitleSmall = title.length > LONG_TITLE_LENGTH || (isCompact && onBack !== undefined);
   return (
     <View style={styles.bar}>
-      {onBack && (
-        <View style={styles.back}>
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-        </View>
-      )}
-      <View style={styles.text}>
-        {title ? (
-          <Typography
-            variant={isTitleSmall ? 'heading' : 'title'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          >
-            {title}
-          </Typography>
-        ) : null}
-        {subtitle ? <IconLabel icon={subtitleIcon} text={subtitle} /> : null}
+      <View style={styles.titleRow}>
+        {onBack && (
+          <View style={styles.back}>
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+          </View>
+        )}
+        <Typography
+          variant={isTitleSmall ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Typography>
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {subtitle ? (
+        <View style={[styles.subtitle, onBack && styles.indentedSubtitle]}>
+          <IconLabel icon={subtitleIcon} text={subtitle} maxFontSizeMultiplier={MAX_TITLE_SCALE} />
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 68,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  bar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   back: { marginLeft: -spacing.lg },
-  text: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -ICON_BUTTON_INSET },
+  // The subtitle runs under the actions and overlaps their touch targets.
+  subtitle: { marginTop: -spacing.sm, paddingBottom: spacing.xs, pointerEvents: 'none' },
+  indentedSubtitle: { marginLeft: MIN_TOUCH_SIZE - spacing.lg },
 });

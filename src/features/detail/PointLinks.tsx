@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ListCard, ListItem, showToast } from '../../components/ui';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useProvinceName } from '../../hooks/useOverview';
+import { useRoad } from '../../hooks/useRoad';
 import { useAppConfig } from '../../hooks/useServices';
 import { useIsStaffMode } from '../../hooks/useStores';
-import { joinDetails } from '../../lib/format';
+import { getRoadName, joinDetails } from '../../lib/format';
 import type { Point } from '../../services/api/types';
 
 export function PointLinks({ point }: { point: Point }): ReactElement {
@@ -17,6 +19,10 @@ export function PointLinks({ point }: { point: Point }): ReactElement {
   const isStaffMode = useIsStaffMode();
   const provinceName = useProvinceName(point.province);
   const { id: pointId, layer, roadNo } = point;
+  const language = useLanguage();
+  const { data: road } = useRoad(roadNo);
+  // Districts have no English names.
+  const district = language === 'th' && point.district;
 
   function callHotline(number: string): void {
     Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
@@ -29,7 +35,7 @@ export function PointLinks({ point }: { point: Point }): ReactElement {
       <ListItem
         icon="git-commit"
         title={t('points.links.road', { roadNo })}
-        subtitle={t('points.links.roadHint')}
+        subtitle={(road && getRoadName(road, language)) ?? t('points.links.roadHint')}
         hasChevron
         onPress={() => navigation.navigate('Road', { roadNo })}
       />
@@ -37,7 +43,7 @@ export function PointLinks({ point }: { point: Point }): ReactElement {
         <ListItem
           icon="map"
           title={t('common.showOnMap')}
-          subtitle={joinDetails([point.district, provinceName])}
+          subtitle={joinDetails([district, provinceName])}
           hasChevron
           onPress={() => navigation.navigate('Tabs', { screen: 'LayerMap', params: { layer, pointId } }, { pop: true })}
         />

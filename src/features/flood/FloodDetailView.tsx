@@ -18,6 +18,8 @@ const MIN_AXIS_CM = 30;
 export function FloodDetailView({ point, reading, resource }: DetailViewProps<FloodSummary>): ReactElement {
   const { t, now } = useDisplayContext();
   const history = useFloodDetail(point.id);
+  // Some points report a level only.
+  const hasDepths = history.data?.history.some(({ waterCm }) => waterCm !== null) ?? true;
   const unit = t('points.flood.chartUnit');
   return (
     <DetailScrollView point={point} resource={resource} history={history}>
@@ -25,18 +27,20 @@ export function FloodDetailView({ point, reading, resource }: DetailViewProps<Fl
       {getPointSeverity(point, now) === 'staleFlood' && (
         <NoticeBanner icon="warning-outline" message={t('points.flood.staleWarning')} />
       )}
-      <HistoryCard resource={history} unit={unit} getEndTime={({ readAt }) => readAt}>
-        {(detail, isStale) => (
-          <LineChart
-            label={unit}
-            samples={detail.history.map(({ readAt, waterCm }) => ({ time: toEpochMs(readAt), value: waterCm }))}
-            startTime={toEpochMs(detail.readAt) - DAY_MS}
-            formatValue={(waterCm) => formatWaterDepth(waterCm, t)}
-            minAxisMax={MIN_AXIS_CM}
-            isStale={isStale}
-          />
-        )}
-      </HistoryCard>
+      {hasDepths && (
+        <HistoryCard resource={history} unit={unit} getEndTime={({ readAt }) => readAt}>
+          {(detail, isStale) => (
+            <LineChart
+              label={unit}
+              samples={detail.history.map(({ readAt, waterCm }) => ({ time: toEpochMs(readAt), value: waterCm }))}
+              startTime={toEpochMs(detail.readAt) - DAY_MS}
+              formatValue={(waterCm) => formatWaterDepth(waterCm, t)}
+              minAxisMax={MIN_AXIS_CM}
+              isStale={isStale}
+            />
+          )}
+        </HistoryCard>
+      )}
     </DetailScrollView>
   );
 }

@@ -39,16 +39,18 @@ export function HomeHeadline({ pins, overview }: HomeHeadlineProps): ReactElemen
 
   if (overview.failure) {
     return (
-      <>
-        <HeadlineText title={t('home.headline.loadFailed')} detail={t(FAILURE_DISPLAYS[overview.failure].titleKey)} />
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <HeadlineText title={t('home.headline.loadFailed')} detail={t(FAILURE_DISPLAYS[overview.failure].titleKey)} />
+        </View>
         <Button
           variant="secondary"
-          icon="refresh"
+
           label={t('common.retry')}
           isLoading={isRetrying}
           onPress={startRetry}
         />
-      </>
+      </View>
     );
   }
   return (
@@ -77,8 +79,8 @@ function HeadlineLink({ headline: { title, detail, target } }: { headline: Headl
 
   if (!target) return <HeadlineText title={title} detail={detail} />;
   return (
-    <Touchable onPress={() => openTarget(target)} style={styles.link}>
-      <View style={styles.linkText}>
+    <Touchable onPress={() => openTarget(target)} style={styles.row}>
+      <View style={styles.text}>
         <HeadlineText title={title} detail={detail} />
       </View>
       <Icon name="chevron-forward" color={colors.onHeaderSecondary} />
@@ -103,8 +105,8 @@ function HeadlineText({ title, detail }: Pick<Headline, 'title' | 'detail'>): Re
 const useStyles = createThemedStyles(({ colors }) => {
   const placeholder = { borderRadius: radii.control, backgroundColor: colors.headerRaised };
   return {
-    link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    linkText: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+    text: { flexGrow: 1, flexBasis: '65%' },
     titlePlaceholder: { ...placeholder, width: '80%', height: 28, marginVertical: spacing.sm },
     detailPlaceholder: { ...placeholder, width: '55%', height: 14, marginBottom: spacing.xs },
   };

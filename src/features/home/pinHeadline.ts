@@ -34,10 +34,10 @@ function formatProblemTitle(point: Point, { t, now }: DisplayContext): string {
   }
 }
 
-function buildPointHeadline(title: string, point: Point, context: DisplayContext, note?: string | false): Headline {
+function buildPointHeadline(title: string, point: Point, context: DisplayContext): Headline {
   return {
     title,
-    detail: joinDetails([getLocalizedName(point, context.language), describePoint(point, context).timeText, note]),
+    detail: joinDetails([getLocalizedName(point, context.language), describePoint(point, context).timeText]),
     target: { kind: 'point', pointId: point.id },
   };
 }
@@ -55,8 +55,9 @@ export function buildPinHeadline(pins: readonly HeadlinePin[], context: DisplayC
 
   if (isProblem(worstPoint, now)) {
     const otherCount = points.filter((point) => isProblem(point, now)).length - 1;
-    const note = otherCount > 0 && t('home.headline.morePins', { count: otherCount });
-    return buildPointHeadline(formatProblemTitle(worstPoint, context), worstPoint, context, note);
+    const headline = buildPointHeadline(formatProblemTitle(worstPoint, context), worstPoint, context);
+    if (otherCount === 0) return headline;
+    return { ...headline, detail: `${headline.detail}\n${t('home.headline.morePins', { count: otherCount })}` };
   }
 
   const unknownPins = ratedPins.filter(

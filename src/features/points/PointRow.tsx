@@ -39,6 +39,7 @@ export const PointRow = memo(function PointRow({
       leading={leading}
       title={getLocalizedName(point, context.language)}
       subtitle={showsLocation ? `${location}\n${display.summaryText}` : display.summaryText}
+      hasWideSubtitle={showsLocation}
       trailing={
         <>
           <PointStatusBadge display={display} />

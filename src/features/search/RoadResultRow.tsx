@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListItem } from '../../components/ui';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useProvinces } from '../../hooks/useOverview';
-import { getLocalizedName, joinDetails } from '../../lib/format';
+import { getLocalizedName, getRoadName, joinDetails } from '../../lib/format';
 import type { Road } from '../../services/api/types';
 
 /** The same four digits recur in many provinces, so the title names the road's provinces. */
@@ -13,12 +13,11 @@ export function RoadResultRow({ road, onPress }: { road: Road; onPress: () => vo
   const provinceNames = road.provinces
     .flatMap((code) => provinces.get(code) ?? [])
     .map((province) => getLocalizedName(province, language));
-  const roadName = getLocalizedName({ name: road.name ?? '', nameEn: road.nameEn }, language);
   return (
     <ListItem
       icon="git-commit"
       title={joinDetails([road.roadNo, provinceNames.join(', ')])}
-      subtitle={roadName.replace(/\s+/g, ' ')}
+      subtitle={getRoadName(road, language) ?? undefined}
       hasChevron
       onPress={onPress}
     />

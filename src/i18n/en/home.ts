@@ -25,7 +25,7 @@ export const home = {
     floodedPoints_one: '{{count, number}} point flooded {{provinces}}',
     floodedPoints_other: '{{count, number}} points flooded {{provinces}}',
     inProvince: 'in {{name}}',
-    inProvinces: 'in {{provinceCount}} provinces',
+    inProvinces: 'in\u00A0{{provinceCount}}\u00A0provinces',
     notRecentlyUpdated: '{{staleCount, number}} not recently updated',
     latestReading: 'Latest reading {{time}}',
     noFlooding: 'No flooding reported',

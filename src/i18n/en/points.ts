@@ -107,7 +107,7 @@ export const points = {
     circuits_one: '{{count, number}} circuit',
     circuits_other: '{{count, number}} circuits',
     cabinet: 'Lighting cabinet',
-    note: 'The size of the system that this cabinet powers.',
+    note: 'Street lights powered from this cabinet.',
   },
   links: {
     road: 'Everything on {{roadNo}}',
@@ -124,7 +124,7 @@ export const points = {
     add: 'Pin',
     remove: 'Unpin',
     added: 'Pinned to Home',
-    removed: 'Removed {{name}} from your pins',
+    removed: 'Unpinned {{name}}',
     removeNamed: 'Remove {{name}}',
     limitReached: 'You can pin up to {{limit}} points. Remove one to add another.',
     saveFailed: 'Couldn’t save your pins. Free some space on this phone and try again.',

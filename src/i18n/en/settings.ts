@@ -21,7 +21,7 @@ export const settings = {
     sourcesHeading: 'Data sources',
     location: {
       title: 'Your location stays on this phone',
-      body: 'Near me downloads the points of a wide area, the same for everyone within about 75 km, and works out distances here. Your position is never sent or stored.',
+      body: 'Near me downloads the points of an area about 150 km wide, and works out distances here. Your position is never sent or stored.',
     },
     account: {
       title: 'No account, no tracking',

@@ -27,7 +27,7 @@ export const home: typeof english = {
     floodedPoints_one: 'น้ำท่วม {{count, number}} จุด {{provinces}}',
     floodedPoints_other: 'น้ำท่วม {{count, number}} จุด {{provinces}}',
     inProvince: 'ใน{{name}}',
-    inProvinces: 'ใน {{provinceCount}} จังหวัด',
+    inProvinces: 'ใน\u00A0{{provinceCount}}\u00A0จังหวัด',
     notRecentlyUpdated: '{{staleCount, number}} จุดไม่มีข้อมูลล่าสุด',
     latestReading: 'วัดล่าสุด {{time}}',
     noFlooding: 'ไม่มีรายงานน้ำท่วม',

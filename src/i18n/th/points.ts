@@ -9,7 +9,7 @@ export const points: typeof english = {
   timeAgo: '{{duration}} ที่แล้ว',
   justNow: 'เมื่อสักครู่',
   today: 'วันนี้ {{time}}',
-  listSeparator: ' ',
+  listSeparator: ' · ',
   history: '24 ชั่วโมงล่าสุด',
   historyBefore: '24 ชั่วโมงก่อน {{time}}',
   layer: {
@@ -35,7 +35,7 @@ export const points: typeof english = {
     vehicles_other: '{{count, number}} คัน',
     unit_one: 'คัน',
     unit_other: 'คัน',
-    ofUsualPeak: 'เท่าของชั่วโมงเร่งด่วนปกติ ({{value}} คัน)',
+    ofUsualPeak: 'เท่าของชั่วโมงเร่งด่วนปกติ ({{value}})',
     usualPeak: 'ชั่วโมงเร่งด่วนปกติ',
     chartUnit: 'คัน/ชม.',
     vehicleTypes: 'ประเภทรถ',

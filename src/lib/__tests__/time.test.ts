@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createDisplayContext, FIXED_NOW } from '../../../__integration__/support/displayContext';
 import {

@@ -14,7 +14,7 @@ it('counts flooded points and provinces, stale points included', () => {
   ];
 
   expect(buildFloodHeadline(overview, context)).toEqual({
-    title: '3 points flooded in 2 provinces',
+    title: '3 points flooded in\u00A02\u00A0provinces',
     detail: 'Latest reading 17:55 · 2 not recently updated',
     target: { kind: 'floodList' },
   });

@@ -59,7 +59,7 @@ describe('a flood point', () => {
   it('is worded in Thai', () => {
     expect(describeFlood({}, createDisplayContext('th'))).toMatchObject({
       statusLabel: 'ผ่านไม่ได้',
-      valueText: 'น้ำท่วม 42 ซม. น้ำเพิ่มขึ้น',
+      valueText: 'น้ำท่วม · 42 ซม. · น้ำเพิ่มขึ้น',
       timeText: 'วัดเมื่อ 17:55 น.',
     });
   });
