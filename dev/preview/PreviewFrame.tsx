@@ -14,6 +14,6 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, width: '100%', alignSelf: 'center', overflow: 'hidden' },
+  frame: { flex: 1, marginHorizontal: 'auto', overflow: 'hidden' },
   desktopFrame: { maxWidth: PHONE_WIDTH, boxShadow: '0 0 0 100vmax #E3E8F2' },
 });
