@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { loadEnvironmentFile, runScript } from '../dev/runScript';
+import { findChromium } from '../dev/stack/chromium';
 import { MARKER_ICON_COLORS, MARKER_ICONS, MARKER_SIZES, type MarkerIcon } from '../src/features/map/mapItem';
 import { MARKER_COLORS } from '../src/theme/colors';
 import { MARKER_FOREGROUND_COLOR } from '../src/theme/mapColors';
@@ -43,7 +45,8 @@ function createMarkerSvg(icon: MarkerIcon, size: number): string {
 }
 
 async function drawMarkerImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  loadEnvironmentFile();
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const pixelRatio of PIXEL_RATIOS) {
       const page = await browser.newPage({ deviceScaleFactor: pixelRatio });
@@ -63,4 +66,4 @@ async function drawMarkerImages(): Promise<void> {
   }
 }
 
-void drawMarkerImages();
+runScript(drawMarkerImages);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ScreenContainer } from '../components/ui';
 import { LayerMapHeader } from '../features/map/LayerMapHeader';
@@ -23,7 +23,8 @@ export function LayerMapScreen(): ReactElement {
     updateState({ scope: nextScope, searchText: '', selectedId: null, focusedId: null });
   }
 
-  function renderView(): ReactElement {
+  function renderBody(): ReactElement {
+    if (isSearching) return <ScopeSearchResults text={searchText} onSelect={selectScope} />;
     if (view === 'map') return <PointMap state={state} onChange={updateState} />;
     if (layer === 'lighting' && scope === null) {
       return <LightingProvinceList onSelect={(provinceCode) => selectScope({ provinceCode })} />;
@@ -34,19 +35,7 @@ export function LayerMapScreen(): ReactElement {
   return (
     <ScreenContainer>
       <LayerMapHeader state={state} onChange={updateState} />
-      <View style={styles.content}>
-        <View aria-hidden={isSearching} style={styles.content}>
-          {renderView()}
-        </View>
-        {/* The results cover the map, which keeps its size and its loaded tiles. */}
-        {isSearching && (
-          <View style={StyleSheet.absoluteFill}>
-            <ScopeSearchResults text={searchText} onSelect={selectScope} />
-          </View>
-        )}
-      </View>
+      {renderBody()}
     </ScreenContainer>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

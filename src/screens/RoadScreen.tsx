@@ -16,8 +16,11 @@ import { useScopePoints } from '../features/road/useScopePoints';
 import { useDisplayContext } from '../hooks/useDisplayContext';
 import { useProvinces } from '../hooks/useOverview';
 import { useRoad } from '../hooks/useRoad';
-import { getLocalizedName, joinDetails } from '../lib/format';
+import { getLocalizedName, getRoadName, joinDetails } from '../lib/format';
 import type { RouteOf } from '../lib/routes';
+
+/** The title bar does not scroll, so a longer road name goes above the list, in full. */
+const MAX_SUBTITLE_NAME_LENGTH = 24;
 
 export function RoadScreen(): ReactElement {
   const { roadNo } = useRoute<RouteOf<'Road'>>().params;
@@ -44,7 +47,8 @@ export function RoadScreen(): ReactElement {
   }
 
   const displayedRoadNo = road.data?.roadNo ?? allPoints[0]?.roadNo ?? roadNo;
-  const roadName = road.data?.name ? getLocalizedName({ ...road.data, name: road.data.name }, language) : null;
+  const roadName = road.data ? getRoadName(road.data, language) : null;
+  const isNameLong = (roadName?.length ?? 0) > MAX_SUBTITLE_NAME_LENGTH;
   const provinceCodes = road.data?.provinces ?? [...new Set(allPoints.map((point) => point.province))];
   const provinceNames = provinceCodes
     .flatMap((code) => provinces.get(code) ?? [])
@@ -52,7 +56,7 @@ export function RoadScreen(): ReactElement {
 
   const header = (
     <>
-      {roadName && (
+      {isNameLong && (
         <Typography variant="label" color="textSecondary">
           {roadName}
         </Typography>
@@ -70,7 +74,11 @@ export function RoadScreen(): ReactElement {
   );
   return (
     <ScreenContainer>
-      <TitleBar title={displayedRoadNo} subtitle={joinDetails(provinceNames)} onBack={navigation.goBack}>
+      <TitleBar
+        title={displayedRoadNo}
+        subtitle={joinDetails([!isNameLong && roadName, ...provinceNames])}
+        onBack={navigation.goBack}
+      >
         <ScopeMapButton scope={{ roadNo: displayedRoadNo }} points={allPoints} filter={filter} />
       </TitleBar>
       <PointList

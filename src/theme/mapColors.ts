@@ -22,18 +22,19 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     label: '#566074',
   },
   dark: {
-    land: '#1B2538',
-    water: '#0B1526',
-    park: '#1B2F33',
-    road: '#334262',
-    highway: '#46577D',
+    land: '#28344A',
+    water: '#111C30',
+    park: '#22343B',
+    road: '#3F4F70',
+    highway: '#52648B',
     boundary: '#566074',
-    label: '#A3AEC4',
+    label: '#B4BED2',
   },
 };
 
 /** For points that are rated neither good nor bad, such as signals and lighting. */
 export const UNRATED_MARKER_COLORS = { primary: '#2F59D6', secondary: '#3D4A66' } as const;
 
-/** The outline and glyph of a marker image. */
+/** The outline and glyph of a marker image, and the face of a cluster. */
 export const MARKER_FOREGROUND_COLOR = '#FFFFFF';
+export const CLUSTER_TEXT_COLOR = '#172033';

@@ -51,7 +51,7 @@ export function createMapDouble(): MapDouble {
           <Pressable
             key={marker.key}
             role="button"
-            aria-label={marker.label}
+            aria-label={marker.getLabel()}
             onPress={() => onMarkerPress(marker.key)}
           />
         ))}

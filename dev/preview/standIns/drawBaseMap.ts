@@ -5,6 +5,8 @@ import worldAtlas from 'world-atlas/countries-50m.json';
 import type { Coordinates } from '../../../src/lib/geo';
 import { FONT_FAMILIES } from '../../../src/theme';
 import type { MapColors } from '../../../src/theme/mapColors';
+import { locateKilometer } from '../../simulator/roadCourse';
+import { ROADS } from '../../simulator/seed/roads';
 import { getPixelPosition, type Camera, type Size } from './mapCamera';
 
 export interface MapLabel extends Coordinates {
@@ -16,13 +18,27 @@ interface BaseMap {
   size: Size;
   colors: MapColors;
   labels: readonly MapLabel[];
+  /** No label is drawn under these. */
+  markers: readonly Coordinates[];
 }
 
 const THAILAND_COUNTRY_ID = '764';
 const MIN_GRID_SPACING_PX = 96;
 const LABEL_HEIGHT_PX = 28;
+const LABEL_MARGIN_PX = 8;
 /** Labels sit below a province's centre, where a marker may be drawn. */
 const LABEL_OFFSET_PX = 30;
+const MARKER_WIDTH_PX = 40;
+const ROAD_SEGMENT_COUNT = 32;
+/** Below this zoom, roads are too short on screen to carry their numbers. */
+const MIN_ROAD_LABEL_WORLD_SIZE = 256 * 2 ** 9.5;
+
+const roadCourses = ROADS.map((road) =>
+  Array.from({ length: ROAD_SEGMENT_COUNT + 1 }, (_, index) =>
+    locateKilometer(road, (road.lengthKm * index) / ROAD_SEGMENT_COUNT),
+  ),
+);
+const roadLabels = ROADS.map((road) => ({ ...locateKilometer(road, road.lengthKm * 0.7), text: road.roadNo }));
 
 const topology = worldAtlas as unknown as Topology<{ countries: GeometryCollection }>;
 
@@ -37,18 +53,20 @@ const countries = feature(topology, topology.objects.countries).features.map(({ 
   return { id, rings: rings.filter((ring) => ring.some(isNearThailand)) };
 });
 
+function traceLine(context: CanvasRenderingContext2D, camera: Camera, positions: readonly Coordinates[]): void {
+  positions.forEach((position, index) => {
+    const { left, top } = getPixelPosition(camera, position);
+    if (index === 0) context.moveTo(left, top);
+    else context.lineTo(left, top);
+  });
+}
+
 function drawCountries(context: CanvasRenderingContext2D, { camera, colors }: BaseMap): void {
   context.strokeStyle = colors.boundary;
   context.lineWidth = 0.75;
   for (const { id, rings } of countries) {
     context.beginPath();
-    for (const ring of rings) {
-      ring.forEach((position, index) => {
-        const { left, top } = getPixelPosition(camera, position);
-        if (index === 0) context.moveTo(left, top);
-        else context.lineTo(left, top);
-      });
-    }
+    for (const ring of rings) traceLine(context, camera, ring);
     context.fillStyle = id === THAILAND_COUNTRY_ID ? colors.land : colors.park;
     context.fill();
     context.stroke();
@@ -70,25 +88,41 @@ function drawGrid(context: CanvasRenderingContext2D, { camera, size, colors }: B
   context.restore();
 }
 
-/** Skips each label that would overlap an earlier one. */
-function drawLabels(context: CanvasRenderingContext2D, { camera, colors, labels }: BaseMap): void {
+/** Draws the roads of the development seed, along which its points lie. */
+function drawRoads(context: CanvasRenderingContext2D, { camera, colors }: BaseMap): void {
+  const roadWidth = Math.min(Math.max(Math.log2(camera.worldSize) - 13, 1), 8);
+  context.beginPath();
+  for (const course of roadCourses) traceLine(context, camera, course);
+  context.lineCap = 'round';
+  context.lineJoin = 'round';
+  context.strokeStyle = colors.highway;
+  context.lineWidth = roadWidth + 2;
+  context.stroke();
+  context.strokeStyle = colors.road;
+  context.lineWidth = roadWidth;
+  context.stroke();
+}
+
+/** Skips each label that would overlap a marker or an earlier label. */
+function drawLabels(context: CanvasRenderingContext2D, { camera, colors, labels, markers }: BaseMap): void {
   context.font = `12px "${FONT_FAMILIES.regular}", sans-serif`;
   context.textAlign = 'center';
-  context.lineJoin = 'round';
+  context.textBaseline = 'middle';
   context.lineWidth = 3;
   context.strokeStyle = colors.land;
   context.fillStyle = colors.label;
-  const drawnLabels: { left: number; top: number; width: number }[] = [];
-  for (const label of labels) {
-    const { left, top } = getPixelPosition(camera, label);
-    const width = context.measureText(label.text).width + LABEL_HEIGHT_PX;
-    const overlaps = drawnLabels.some(
-      (other) => Math.abs(other.left - left) < (other.width + width) / 2 && Math.abs(other.top - top) < LABEL_HEIGHT_PX,
+  const occupiedBoxes = markers.map((marker) => ({ ...getPixelPosition(camera, marker), width: MARKER_WIDTH_PX }));
+  for (const label of camera.worldSize < MIN_ROAD_LABEL_WORLD_SIZE ? labels : [...labels, ...roadLabels]) {
+    const { left, top: anchorTop } = getPixelPosition(camera, label);
+    const top = anchorTop + LABEL_OFFSET_PX;
+    const width = context.measureText(label.text).width + LABEL_MARGIN_PX;
+    const overlaps = occupiedBoxes.some(
+      (box) => Math.abs(box.left - left) < (box.width + width) / 2 && Math.abs(box.top - top) < LABEL_HEIGHT_PX,
     );
     if (overlaps) continue;
-    drawnLabels.push({ left, top, width });
-    context.strokeText(label.text, left, top + LABEL_OFFSET_PX);
-    context.fillText(label.text, left, top + LABEL_OFFSET_PX);
+    occupiedBoxes.push({ left, top, width });
+    context.strokeText(label.text, left, top);
+    context.fillText(label.text, left, top);
   }
 }
 
@@ -103,5 +137,6 @@ export function drawBaseMap(canvas: HTMLCanvasElement, baseMap: BaseMap): void {
   context.fillRect(0, 0, size.width, size.height);
   drawCountries(context, baseMap);
   drawGrid(context, baseMap);
+  drawRoads(context, baseMap);
   drawLabels(context, baseMap);
 }

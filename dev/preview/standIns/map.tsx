@@ -62,8 +62,8 @@ function MapSurface(props: MapViewProps & { size: Size }): ReactElement {
 
   const canvasRef = useRef<HTMLCanvasElement>(null);
   useEffect(() => {
-    if (canvasRef.current) drawBaseMap(canvasRef.current, { camera, size, colors, labels });
-  }, [camera, size, colors, labels]);
+    if (canvasRef.current) drawBaseMap(canvasRef.current, { camera, size, colors, labels, markers });
+  }, [camera, size, colors, labels, markers]);
 
   const dragDistance = useRef(0);
   function zoomAtPointer({ nativeEvent }: MouseEvent, factor: number): void {
@@ -100,7 +100,7 @@ function MapSurface(props: MapViewProps & { size: Size }): ReactElement {
         <button
           key={key}
           type="button"
-          aria-label={marker.label}
+          aria-label={marker.getLabel()}
           onClick={() => props.onMarkerPress(key)}
           style={{ ...MARKER_BUTTON_STYLE, ...getPixelPosition(camera, marker), zIndex: marker.zIndex }}
         >

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '../../components/ui';
-import { createThemedStyles, radii } from '../../theme';
-import { MARKER_FOREGROUND_COLOR } from '../../theme/mapColors';
+import { radii } from '../../theme';
+import { CLUSTER_TEXT_COLOR, MARKER_FOREGROUND_COLOR } from '../../theme/mapColors';
 import { MARKER_ICON_COLORS, MARKER_SIZES, type MarkerIcon } from './mapItem';
 
 /** The icons that a cluster marks with "!", so that colour is not the only cue. */
@@ -18,12 +18,15 @@ function formatClusterCount(count: number): string {
 
 /** The map rasterizes this view once and clips it to its bounds, so it has a fixed size and no shadow. */
 export function ClusterBadge({ count, icon }: { count: number; icon: MarkerIcon }): ReactElement {
-  const styles = useStyles();
   const color = MARKER_ICON_COLORS[icon];
   return (
     <View collapsable={false} style={styles.root}>
       <View style={[styles.ring, { borderColor: color }]}>
-        <Typography variant={count < 100 ? 'labelStrong' : 'captionStrong'} allowFontScaling={false}>
+        <Typography
+          variant={count < 100 ? 'labelStrong' : 'captionStrong'}
+          allowFontScaling={false}
+          style={styles.count}
+        >
           {formatClusterCount(count)}
         </Typography>
       </View>
@@ -37,7 +40,8 @@ export function ClusterBadge({ count, icon }: { count: number; icon: MarkerIcon 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+// Like the marker images, a cluster looks the same in both themes.
+const styles = StyleSheet.create({
   root: { width: MARKER_SIZES.regular, height: MARKER_SIZES.regular },
   ring: {
     flex: 1,
@@ -45,8 +49,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 3.5,
-    backgroundColor: colors.card,
+    backgroundColor: MARKER_FOREGROUND_COLOR,
   },
+  count: { color: CLUSTER_TEXT_COLOR },
   alert: {
     position: 'absolute',
     top: 0,
@@ -60,4 +65,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   alertStem: { width: 2, height: 5, borderRadius: 1, backgroundColor: MARKER_FOREGROUND_COLOR },
   alertDot: { width: 2, height: 2, borderRadius: 1, backgroundColor: MARKER_FOREGROUND_COLOR },
-}));
+});

@@ -7,7 +7,7 @@ import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { useDevice } from '../../hooks/useServices';
 import type { Coordinates } from '../../lib/geo';
 import { THAILAND_REGION, type MapRegion } from '../../lib/region';
-import { FLOATING_SHADOW, radii, spacing, useTheme } from '../../theme';
+import { FLOATING_SHADOW, radii, spacing } from '../../theme';
 import { clusterItems, countVisibleIcons, getWorstIcon, type Cluster } from './clusterItems';
 import { CoLocatedSheet } from './CoLocatedSheet';
 import { createMarkers } from './createMarkers';
@@ -41,12 +41,12 @@ interface ClusteredMapProps<T extends MapItem> {
 
 /** A map of clustered status markers, with a legend and a card for the selected item. */
 export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): ReactElement {
-  const { items, selectedId, onSelect, getItemLabel, getLegendLabel, initialRegion = THAILAND_REGION } = props;
+  const { items, selectedId, onSelect, getItemLabel, getLegendLabel } = props;
   const { t } = useTranslation();
   const { MapView } = useDevice();
-  const { scheme } = useTheme();
   const isCompact = useIsCompactLayout();
   const isMotionReduced = useIsMotionReduced();
+  const [initialRegion] = useState(props.initialRegion ?? THAILAND_REGION);
   const camera = useMapCamera({ initialRegion, fitKey: props.fitKey, fitPositions: props.fitItems ?? items });
   const [bottomInset, setBottomInset] = useState(0);
   const [coLocatedIds, setCoLocatedIds] = useState<ReadonlySet<string> | null>(null);
@@ -56,7 +56,7 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
     () => (selectedId === null ? undefined : items.find((item) => item.id === selectedId)),
     [items, selectedId],
   );
-  const markers = createMarkers(clusters, { selectedItem, scheme, getItemLabel, getClusterLabel });
+  const markers = createMarkers(clusters, { selectedItem, getItemLabel, getClusterLabel });
   const closeCard = (): void => onSelect(null);
   useAndroidBack(selectedItem !== undefined, closeCard);
 
@@ -99,7 +99,12 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
         onMarkerPress={handleMarkerPress}
         onMapPress={closeCard}
       />
-      <View style={styles.top}>{props.overlay}</View>
+      <View style={styles.top}>
+        {props.overlay}
+        {items.length > 0 && !selectedItem && (
+          <MapButton icon="scan-outline" label={t('map.fitAll')} onPress={() => camera.fitTo(items)} />
+        )}
+      </View>
       {/* The key makes each new selection report its layout. */}
       <View
         key={selectedItem?.id}
@@ -115,9 +120,6 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
             getLabel={getLegendLabel}
           />
           {selectedItem && <MapButton icon="close" label={t('common.close')} onPress={closeCard} />}
-          {!selectedItem && items.length > 0 && (
-            <MapButton icon="scan-outline" label={t('map.fitAll')} onPress={() => camera.fitTo(items)} />
-          )}
         </View>
         {selectedItem && (
           <ScrollView bounces={false} style={styles.card}>

@@ -26,7 +26,13 @@ export function MapButton({ icon, label, onPress }: MapButtonProps): ReactElemen
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  target: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   circle: {
     ...FLOATING_SHADOW,
     width: VISIBLE_SIZE,

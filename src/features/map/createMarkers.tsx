@@ -1,5 +1,4 @@
 import type { MapMarker } from '../../services/device/map';
-import type { ColorScheme } from '../../theme';
 import { ClusterBadge } from './ClusterBadge';
 import { getWorstIcon, type Cluster } from './clusterItems';
 import { getMarkerIcon, MARKER_ICON_RANK, MARKER_ICONS, MARKER_SIZES, type MapItem, type MarkerIcon } from './mapItem';
@@ -11,7 +10,6 @@ export interface ItemMarker<T extends MapItem> extends MapMarker {
 
 interface MarkerOptions<T extends MapItem> {
   selectedItem: T | undefined;
-  scheme: ColorScheme;
   getItemLabel: (item: T) => string;
   getClusterLabel: (cluster: Cluster<T>) => string;
 }
@@ -26,14 +24,14 @@ function getZIndex(icon: MarkerIcon): number {
 function createImageMarker<T extends MapItem>(
   item: T,
   variant: keyof typeof MARKER_SIZES,
-  label: string,
+  getItemLabel: (item: T) => string,
 ): ItemMarker<T> {
   const icon = getMarkerIcon(item);
   return {
     key: `${variant}:${icon}:${item.id}`,
     lat: item.lat,
     lng: item.lng,
-    label,
+    getLabel: () => getItemLabel(item),
     graphic: { image: MARKER_IMAGES[icon][variant], size: MARKER_SIZES[variant] },
     zIndex: variant === 'selected' ? SELECTED_Z_INDEX : getZIndex(icon),
     items: [item],
@@ -43,27 +41,27 @@ function createImageMarker<T extends MapItem>(
 /** Returns one marker per cluster, and a larger one on top for the selected item. */
 export function createMarkers<T extends MapItem>(
   clusters: readonly Cluster<T>[],
-  { selectedItem, scheme, getItemLabel, getClusterLabel }: MarkerOptions<T>,
+  { selectedItem, getItemLabel, getClusterLabel }: MarkerOptions<T>,
 ): ItemMarker<T>[] {
   const markers: ItemMarker<T>[] = [];
   for (const cluster of clusters) {
     const { items, pointCount, lat, lng } = cluster;
     const onlyItem = items.length === 1 ? items[0] : undefined;
     if (onlyItem && onlyItem.pointCount === undefined) {
-      if (onlyItem !== selectedItem) markers.push(createImageMarker(onlyItem, 'regular', getItemLabel(onlyItem)));
+      if (onlyItem !== selectedItem) markers.push(createImageMarker(onlyItem, 'regular', getItemLabel));
       continue;
     }
     const icon = getWorstIcon(cluster);
     markers.push({
-      key: `cluster:${scheme}:${icon}:${pointCount}:${items[0]?.id}`,
+      key: `cluster:${icon}:${pointCount}:${items[0]?.id}`,
       lat,
       lng,
-      label: onlyItem ? getItemLabel(onlyItem) : getClusterLabel(cluster),
+      getLabel: () => (onlyItem ? getItemLabel(onlyItem) : getClusterLabel(cluster)),
       graphic: { view: <ClusterBadge count={pointCount} icon={icon} /> },
       zIndex: getZIndex(icon),
       items,
     });
   }
-  if (selectedItem) markers.push(createImageMarker(selectedItem, 'selected', getItemLabel(selectedItem)));
+  if (selectedItem) markers.push(createImageMarker(selectedItem, 'selected', getItemLabel));
   return markers;
 }

@@ -16,18 +16,23 @@ export interface VerdictDisplay {
   message: string;
 }
 
+/** A verdict is read in a few seconds, and the list below it has the rest. */
+const MAX_LISTED_CONDITIONS = 2;
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Counts the worst conditions: "1 on watch · 2 without recent data". */
 function formatCounts(counts: FloodCounts, t: TFunction): string {
   return joinDetails(
-    FLOOD_CONDITIONS.map(
-      (condition) => counts[condition] > 0 && t(`road.verdict.count.${condition}`, { count: counts[condition] }),
-    ),
+    FLOOD_CONDITIONS.filter((condition) => counts[condition] > 0)
+      .slice(0, MAX_LISTED_CONDITIONS)
+      .map((condition) => t(`road.verdict.count.${condition}`, { count: counts[condition] })),
   );
 }
 
 /** "km 12+500", or the point's name where it has no kilometre. */
 export function formatHazardLocation(point: Point, { t, language }: DisplayContext): string {
   if (point.kilometer === null) return getLocalizedName(point, language);
-  return t('common.kilometer', { post: formatKilometerPost(point.kilometer) });
+  return t('common.kilometer', { post: formatKilometerPost(point.kilometer) }).replace(' ', NO_BREAK_SPACE);
 }
 
 function describeHazard(

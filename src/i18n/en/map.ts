@@ -16,7 +16,7 @@ export const map = {
     label: 'Points in view',
     flooded: '{{count, number}} flooded',
     staleFlood: '{{count, number}} last read as flooded',
-    watch: '{{count, number}} on watch',
+    watch: '{{count, number}} watch',
     normal: '{{count, number}} normal',
     heavy: '{{count, number}} heavy',
     moderate: '{{count, number}} moderate',
@@ -31,7 +31,7 @@ export const map = {
     notAdaptive: '{{count, number}} not adaptive',
     cabinets_one: '{{count, number}} cabinet',
     cabinets_other: '{{count, number}} cabinets',
-    noData: '{{count, number}} no recent data',
+    noData: '{{count, number}} no data',
   },
   sort: {
     label: 'Sort by',

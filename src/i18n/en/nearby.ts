@@ -16,9 +16,9 @@ export const nearby = {
   offset: '{{distance}} {{direction}}',
   direction: { n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW' },
   location: {
-    askTitle: 'See what is on the roads around you',
+    askTitle: 'See the roads around you',
     askMessage:
-      'Kilopost uses your location to work out how far away floods and other points are. It does that on this phone, and never sends or saves your position.',
+      'Your location shows how far away floods and other points are. Kilopost never sends or saves your position.',
     allow: 'Use my location',
     search: 'Search instead',
     deniedTitle: 'Location access is off',

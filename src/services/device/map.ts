@@ -10,8 +10,8 @@ export type MarkerGraphic = { image: ImageRequireSource; size: number } | { view
 export interface MapMarker extends Coordinates {
   /** Must change whenever `graphic` does, because a drawn marker is never redrawn. */
   key: string;
-  /** The accessible name. */
-  label: string;
+  /** Returns the accessible name. Translating the names of all markers takes longer than a frame, so call it only when needed. */
+  getLabel(): string;
   graphic: MarkerGraphic;
   zIndex: number;
 }

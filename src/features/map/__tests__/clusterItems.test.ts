@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { THAILAND_REGION } from '../../../lib/region';
 import { SEVERITY_RANK, type Severity } from '../../../lib/severity';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPoint } from '../../../../__integration__/support/fixtures';
 import { getDistanceKm } from '../../../lib/geo';

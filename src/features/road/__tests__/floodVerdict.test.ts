@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFloodPoint, createPoint, getTimeMinutesAgo } from '../../../../__integration__/support/fixtures';
 import type { FloodLevel, Point } from '../../../services/api/types';

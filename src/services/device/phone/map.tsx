@@ -1,5 +1,5 @@
 import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { MapRegion } from '../../../lib/region';
@@ -14,15 +14,15 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const IMAGE_PROP_NAME = Platform.OS === 'ios' ? 'icon' : 'image';
 
 const PhoneMarker = memo(
-  function PhoneMarker({ marker }: { marker: MapMarker }): ReactElement {
-    const { key, lat, lng, label, graphic, zIndex } = marker;
+  function PhoneMarker({ marker, title }: { marker: MapMarker; title: string | undefined }): ReactElement {
+    const { key, lat, lng, graphic, zIndex } = marker;
     return (
       <Marker
         identifier={key}
         coordinate={{ latitude: lat, longitude: lng }}
         anchor={CENTER_ANCHOR}
         zIndex={zIndex}
-        accessibilityLabel={label}
+        title={title}
         tracksViewChanges={false}
         {...('image' in graphic && { [IMAGE_PROP_NAME]: graphic.image })}
       >
@@ -31,14 +31,26 @@ const PhoneMarker = memo(
     );
   },
   // The key identifies the graphic, so a pan updates only the markers that enter the viewport.
-  ({ marker: previous }, { marker: next }) =>
-    previous.lat === next.lat && previous.lng === next.lng && previous.label === next.label,
+  (previous, next) =>
+    previous.marker.lat === next.marker.lat && previous.marker.lng === next.marker.lng && previous.title === next.title,
 );
+
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
 
 /** Google Maps on both platforms. */
 export function PhoneMapView(props: MapViewProps): ReactElement {
   const { label, initialRegion, targetRegion, bottomInset, isAnimated, markers } = props;
   const { scheme, colors } = useTheme();
+  // A screen reader speaks a marker's title, which would show to everyone else as a second callout.
+  const hasMarkerTitles = useIsScreenReaderEnabled();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const [hasLayout, setHasLayout] = useState(false);
@@ -71,7 +83,9 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
       pitchEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0 && nativeEvent.layout.height > 0)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0) setHasLayout(true);
+      }}
       onRegionChangeComplete={(region) => props.onRegionChange(region)}
       onMarkerPress={({ nativeEvent }) => props.onMarkerPress(nativeEvent.id)}
       onPress={({ nativeEvent }) => {
@@ -80,7 +94,7 @@ export function PhoneMapView(props: MapViewProps): ReactElement {
       }}
     >
       {markers.map((marker) => (
-        <PhoneMarker key={marker.key} marker={marker} />
+        <PhoneMarker key={marker.key} marker={marker} title={hasMarkerTitles ? marker.getLabel() : undefined} />
       ))}
     </MapView>
   );

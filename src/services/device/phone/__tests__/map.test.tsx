@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Platform, Text } from 'react-native';
+import { AccessibilityInfo, Platform, Text } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { THAILAND_REGION } from '../../../../lib/region';
@@ -22,7 +22,7 @@ const POINT_MARKER: MapMarker = {
   key: 'point',
   lat: 14.4,
   lng: 100.4,
-  label: 'Bang Ban bridge',
+  getLabel: () => 'Bang Ban bridge',
   graphic: { image: 1, size: 40 },
   zIndex: 1,
 };
@@ -30,7 +30,7 @@ const CLUSTER_MARKER: MapMarker = { ...POINT_MARKER, key: 'cluster', graphic: { 
 
 const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion');
 
-function renderMap(overrides: Partial<MapViewProps> = {}, scheme: ColorScheme = 'light') {
+async function renderMap(overrides: Partial<MapViewProps> = {}, scheme: ColorScheme = 'light') {
   const props: MapViewProps = {
     label: 'Flood map',
     initialRegion: THAILAND_REGION,
@@ -49,6 +49,7 @@ function renderMap(overrides: Partial<MapViewProps> = {}, scheme: ColorScheme = 
     </ThemeProvider>
   );
   render(createElement());
+  await act(async () => undefined);
   return { props, updateProps: (changes: Partial<MapViewProps>) => screen.rerender(createElement(changes)) };
 }
 
@@ -73,41 +74,41 @@ beforeEach(() => {
 });
 
 describe('PhoneMapView', () => {
-  it('renders the Google map of the platform', () => {
-    renderMap();
+  it('renders the Google map of the platform', async () => {
+    await renderMap();
 
     expect(getNativeMap().props.initialRegion).toEqual(THAILAND_REGION);
   });
 
-  it("never asks the map for the user's position", () => {
-    renderMap();
+  it("never asks the map for the user's position", async () => {
+    await renderMap();
 
     expect(getNativeMap().props).toMatchObject({ showsUserLocation: false, showsMyLocationButton: false });
   });
 
-  it.each(['light', 'dark'] as const)('styles the base map for the %s theme', (scheme) => {
-    renderMap({}, scheme);
+  it.each(['light', 'dark'] as const)('styles the base map for the %s theme', async (scheme) => {
+    await renderMap({}, scheme);
 
     expect(getNativeMap().props.customMapStyleString).toContain(MAP_COLORS[scheme].land);
   });
 
-  it('does not move the camera before layout', () => {
-    renderMap({ targetRegion: TARGET_REGION });
+  it('does not move the camera before layout', async () => {
+    await renderMap({ targetRegion: TARGET_REGION });
     emitNativeEvent('onMapReady');
     emitLayout(0);
 
     expect(animateToRegion).not.toHaveBeenCalled();
   });
 
-  it('does not move the camera before the map is ready', () => {
-    renderMap({ targetRegion: TARGET_REGION });
+  it('does not move the camera before the map is ready', async () => {
+    await renderMap({ targetRegion: TARGET_REGION });
     emitLayout();
 
     expect(animateToRegion).not.toHaveBeenCalled();
   });
 
-  it('moves to a waiting target once, when ready and laid out', () => {
-    const { updateProps } = renderMap({ targetRegion: TARGET_REGION });
+  it('moves to a waiting target once, when ready and laid out', async () => {
+    const { updateProps } = await renderMap({ targetRegion: TARGET_REGION });
     emitLayout();
     emitNativeEvent('onMapReady');
     updateProps({ bottomInset: 200, isAnimated: false });
@@ -115,16 +116,16 @@ describe('PhoneMapView', () => {
     expect(animateToRegion.mock.calls).toEqual([[TARGET_REGION, 350]]);
   });
 
-  it('moves without animation when motion is reduced', () => {
-    renderMap({ targetRegion: TARGET_REGION, isAnimated: false });
+  it('moves without animation when motion is reduced', async () => {
+    await renderMap({ targetRegion: TARGET_REGION, isAnimated: false });
     emitLayout();
     emitNativeEvent('onMapReady');
 
     expect(animateToRegion).toHaveBeenCalledWith(TARGET_REGION, 0);
   });
 
-  it('sets the padding only when ready and laid out', () => {
-    renderMap({ bottomInset: 200 });
+  it('sets the padding only when ready and laid out', async () => {
+    await renderMap({ bottomInset: 200 });
     emitLayout();
     expect(getNativeMap().props.mapPadding).toBeUndefined();
 
@@ -133,31 +134,42 @@ describe('PhoneMapView', () => {
     expect(getNativeMap().props.mapPadding).toMatchObject({ bottom: 200 });
   });
 
-  it('draws a point as an image without a view', () => {
-    renderMap({ markers: [POINT_MARKER] });
+  it('draws a point as an image without a view', async () => {
+    await renderMap({ markers: [POINT_MARKER] });
     emitNativeEvent('onMapReady');
 
     expect(getNativeMarker('point').props[Platform.OS === 'ios' ? 'icon' : 'image']).toBeDefined();
     expect(getNativeMarker('point').children).toEqual([]);
   });
 
-  it('tracks the view of no marker', () => {
-    renderMap({ markers: [POINT_MARKER, CLUSTER_MARKER] });
+  it('tracks the view of no marker', async () => {
+    await renderMap({ markers: [POINT_MARKER, CLUSTER_MARKER] });
     emitNativeEvent('onMapReady');
 
     expect(['point', 'cluster'].map((key) => getNativeMarker(key).props.tracksViewChanges)).toEqual([false, false]);
   });
 
-  it('reports the region where the camera rests', () => {
-    const { props } = renderMap();
+  it.each([
+    [true, 'Bang Ban bridge'],
+    [false, undefined],
+  ])('titles a marker only for a screen reader (enabled: %s)', async (isEnabled, expectedTitle) => {
+    jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(isEnabled);
+    await renderMap({ markers: [POINT_MARKER] });
+    emitNativeEvent('onMapReady');
+
+    expect(getNativeMarker('point').props.title).toBe(expectedTitle);
+  });
+
+  it('reports the region where the camera rests', async () => {
+    const { props } = await renderMap();
 
     emitNativeEvent('onRegionChangeComplete', { region: TARGET_REGION, isGesture: true });
 
     expect(props.onRegionChange).toHaveBeenCalledWith(TARGET_REGION);
   });
 
-  it('reports a marker press by key, and not as a map press', () => {
-    const { props } = renderMap({ markers: [POINT_MARKER] });
+  it('reports a marker press by key, and not as a map press', async () => {
+    const { props } = await renderMap({ markers: [POINT_MARKER] });
 
     emitNativeEvent('onMarkerPress', { action: 'marker-press', id: 'point' });
     emitNativeEvent('onPress', { action: 'marker-press', id: 'point' });
@@ -166,8 +178,8 @@ describe('PhoneMapView', () => {
     expect(props.onMapPress).not.toHaveBeenCalled();
   });
 
-  it('reports a press on the map', () => {
-    const { props } = renderMap();
+  it('reports a press on the map', async () => {
+    const { props } = await renderMap();
 
     emitNativeEvent('onPress', { action: 'press' });
 
