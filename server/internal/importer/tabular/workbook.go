@@ -18,6 +18,9 @@ func openWorkbook(source Source, layout Layout) (*Table, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open the file as an XLSX workbook: %w", err)
 	}
+	if err := checkWorkbookXML(source, workbook.CharsetReader); err != nil {
+		return nil, errors.Join(err, workbook.Close())
+	}
 	table, err := openDataSheet(workbook, layout)
 	if err != nil {
 		return nil, errors.Join(err, workbook.Close())

@@ -1,6 +1,9 @@
 package tabular
 
 import (
+	"archive/zip"
+	"io/fs"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -80,4 +83,42 @@ func TestOpenReports1904DateSystem(t *testing.T) {
 	require.NoError(t, err)
 	require.True(t, table.Uses1904Epoch)
 	require.NoError(t, table.Close())
+}
+
+// rewritePart returns a copy of a workbook in which rewrite has changed the text of one ZIP entry.
+func rewritePart(t *testing.T, source Source, partName string, rewrite func(string) string) Source {
+	t.Helper()
+	archive, err := zip.NewReader(source.Content, source.Size)
+	require.NoError(t, err)
+	var output strings.Builder
+	writer := zip.NewWriter(&output)
+	for _, part := range archive.File {
+		content, err := fs.ReadFile(archive, part.Name)
+		require.NoError(t, err)
+		if part.Name == partName {
+			content = []byte(rewrite(string(content)))
+		}
+		entry, err := writer.Create(part.Name)
+		require.NoError(t, err)
+		_, err = entry.Write(content)
+		require.NoError(t, err)
+	}
+	require.NoError(t, writer.Close())
+	return newSource(output.String())
+}
+
+func TestOpenRefusesMalformedWorksheet(t *testing.T) {
+	const sheetPart, lastRowTag = "xl/worksheets/sheet1.xml", `<row r="5"`
+	workbook := excelize.NewFile()
+	writeSheet(t, workbook, "Sheet1", plainSheetRows)
+
+	for name, rewrite := range map[string]func(string) string{
+		"unescaped ampersand": func(text string) string { return strings.Replace(text, lastRowTag, "&secret "+lastRowTag, 1) },
+		"truncated":           func(text string) string { return text[:strings.Index(text, lastRowTag)] },
+	} {
+		_, _, err := readAllRows(t, rewritePart(t, saveWorkbook(t, workbook), sheetPart, rewrite), roadLayout)
+
+		require.ErrorContains(t, err, `workbook part "`+sheetPart+`" is corrupt`, name)
+		require.NotContains(t, err.Error(), "secret", name)
+	}
 }
