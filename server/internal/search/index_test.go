@@ -2,6 +2,8 @@ package search
 
 import (
 	"math/rand/v2"
+	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -53,9 +55,10 @@ func TestAppendMatchesAgreesWithLinearScan(t *testing.T) {
 
 	for range 500 {
 		query := NormalizeText(generateText(4))
+		containsQuery := func(field string) bool { return strings.Contains(NormalizeText(field), query) }
 		var expected []int32
 		for _, document := range documents {
-			if query != "" && MatchesText(query, document.Fields...) {
+			if query != "" && slices.ContainsFunc(document.Fields, containsQuery) {
 				expected = append(expected, document.ID)
 			}
 		}

@@ -2,6 +2,7 @@
 package search
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 	"unicode"
@@ -12,22 +13,22 @@ var (
 	thaiVowelReplacer = strings.NewReplacer("\u0e4d\u0e32", "\u0e33", "\u0e40\u0e40", "\u0e41")
 	roadNumberPattern = regexp.MustCompile(`^([ก-ฮ][ก-ฮ .]*)([0-9]+)$`)
 	provincePrefixes  = []string{"จังหวัด", "จ.", "จ "}
+	// provinceKeysByAlias holds the short names that are more common than the official ones, in normalized form.
+	provinceKeysByAlias = map[string]string{
+		"กทม":       "กรุงเทพมหานคร",
+		"กรุงเทพ":   "กรุงเทพมหานคร",
+		"กรุงเทพฯ":  "กรุงเทพมหานคร",
+		"อยุธยา":    "พระนครศรีอยุธยา",
+		"ayutthaya": "phranakhonsiayutthaya",
+		"โคราช":     "นครราชสีมา",
+		"korat":     "nakhonratchasima",
+	}
 )
 
 // NormalizeText returns the form in which texts are compared: lower case, with Arabic digits, and without spaces,
 // dots, Thai tone marks or invisible characters.
 func NormalizeText(text string) string {
 	return thaiVowelReplacer.Replace(strings.Map(normalizeRune, text))
-}
-
-// MatchesText reports whether one of the fields contains normalizedQuery, a result of NormalizeText.
-func MatchesText(normalizedQuery string, fields ...string) bool {
-	for _, field := range fields {
-		if strings.Contains(NormalizeText(field), normalizedQuery) {
-			return true
-		}
-	}
-	return false
 }
 
 // ConvertThaiDigits replaces ๐-๙ with 0-9.
@@ -52,14 +53,15 @@ func CanonicalizeRoadNumber(roadNumber string) string {
 	return NormalizeText(parts[1]) + "." + parts[2]
 }
 
-// NormalizeProvince returns the lookup key of a province code, Thai name or English name. It ignores hyphens and a
-// leading "จังหวัด" or "จ.", in addition to what NormalizeText ignores.
+// NormalizeProvince returns the lookup key of a province code, Thai name, English name or alias. It ignores hyphens
+// and a leading "จังหวัด" or "จ.", in addition to what NormalizeText ignores.
 func NormalizeProvince(province string) string {
 	province = strings.TrimSpace(province)
 	for _, prefix := range provincePrefixes {
 		province = strings.TrimPrefix(province, prefix)
 	}
-	return strings.ReplaceAll(NormalizeText(province), "-", "")
+	key := strings.ReplaceAll(NormalizeText(province), "-", "")
+	return cmp.Or(provinceKeysByAlias[key], key)
 }
 
 func normalizeRune(character rune) rune {
