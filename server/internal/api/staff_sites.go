@@ -12,12 +12,6 @@ import (
 	"kilopost/internal/store"
 )
 
-var systemTypes = []contract.SystemType{
-	contract.SystemTypeCctv, contract.SystemTypeIncident, contract.SystemTypeCounting,
-	contract.SystemTypeSignal, contract.SystemTypeCrosswalk, contract.SystemTypeLighting,
-	contract.SystemTypeVms, contract.SystemTypeWim, contract.SystemTypeTunnelBridge,
-}
-
 // ListSystems counts the sites of each system type in the account's areas.
 func (s *Server) ListSystems(ctx context.Context, _ contract.ListSystemsRequestObject) (contract.ListSystemsResponseObject, error) {
 	sites, err := s.loadSiteRows(ctx, store.ListSitesParams{AreaCodes: getPrincipal(ctx).AreaCodes})
@@ -31,8 +25,8 @@ func (s *Server) ListSystems(ctx context.Context, _ contract.ListSystemsRequestO
 			faultyCounts[contract.SystemType(site.SystemType)]++
 		}
 	}
-	summaries := make(contract.ListSystems200JSONResponse, len(systemTypes))
-	for index, systemType := range systemTypes {
+	summaries := make(contract.ListSystems200JSONResponse, len(contract.SystemTypes))
+	for index, systemType := range contract.SystemTypes {
 		total, faulty := totalCounts[systemType], faultyCounts[systemType]
 		summaries[index] = contract.SystemSummary{SystemType: systemType, Total: total, Online: total - faulty, Faulty: faulty}
 	}

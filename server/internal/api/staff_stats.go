@@ -8,30 +8,10 @@ import (
 	"slices"
 	"time"
 
+	"kilopost/internal/condition"
 	"kilopost/internal/contract"
 	"kilopost/internal/store"
 )
-
-// bangkokZone is Asia/Bangkok, which has no daylight saving time, so every day has 24 hours.
-var bangkokZone = time.FixedZone("Asia/Bangkok", 7*60*60)
-
-type metricDefinition struct {
-	unit        contract.MetricUnit
-	aggregation contract.MetricSeriesAggregation
-}
-
-var metricDefinitions = map[string]metricDefinition{
-	"vehicleCount":        {contract.MetricUnitVehicles, contract.MetricSeriesAggregationSum},
-	"incidentCount":       {contract.MetricUnitIncidents, contract.MetricSeriesAggregationSum},
-	"crossingCount":       {contract.MetricUnitCrossings, contract.MetricSeriesAggregationSum},
-	"overloadCount":       {contract.MetricUnitVehicles, contract.MetricSeriesAggregationSum},
-	"energyKwh":           {contract.MetricUnitKwh, contract.MetricSeriesAggregationSum},
-	"speedKmh":            {contract.MetricUnitKmh, contract.MetricSeriesAggregationAverage},
-	"cycleSeconds":        {contract.MetricUnitSeconds, contract.MetricSeriesAggregationAverage},
-	"availabilityPercent": {contract.MetricUnitPercent, contract.MetricSeriesAggregationAverage},
-	"lampsOnPercent":      {contract.MetricUnitPercent, contract.MetricSeriesAggregationAverage},
-	"grossWeightTonnes":   {contract.MetricUnitTonnes, contract.MetricSeriesAggregationAverage},
-}
 
 // bucketLayout is a run of equal buckets, of which the last is the current one.
 type bucketLayout struct {
@@ -81,8 +61,8 @@ func buildBucketLayout(statsRange contract.StatsRange, now time.Time) bucketLayo
 	if statsRange == contract.StatsRangeN30D {
 		dayCount = 30
 	}
-	year, month, day := now.In(bangkokZone).Date()
-	start := time.Date(year, month, day-dayCount+1, 0, 0, 0, 0, bangkokZone).UTC()
+	year, month, day := now.In(condition.BangkokZone).Date()
+	start := time.Date(year, month, day-dayCount+1, 0, 0, 0, 0, condition.BangkokZone).UTC()
 	return bucketLayout{size: contract.SiteStatsBucketSizeDay, duration: 24 * time.Hour, count: dayCount, start: start}
 }
 
@@ -116,9 +96,9 @@ func newMetricSeries(metric string, layout bucketLayout) contract.MetricSeries {
 		Aggregation: contract.MetricSeriesAggregationAverage,
 		Buckets:     make([]contract.StatBucket, layout.count),
 	}
-	if definition, isKnown := metricDefinitions[metric]; isKnown {
-		series.Unit = &definition.unit
-		series.Aggregation = definition.aggregation
+	if definition, isKnown := condition.KnownMetrics[metric]; isKnown {
+		series.Unit = &definition.Unit
+		series.Aggregation = definition.Aggregation
 	}
 	for index := range series.Buckets {
 		series.Buckets[index].BucketStart = layout.getBucketStart(index)

@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"kilopost/internal/condition"
 	"kilopost/internal/contract"
 )
 
@@ -25,7 +26,7 @@ func getBucketValues(series contract.MetricSeries) map[string]float64 {
 	values := map[string]float64{}
 	for _, bucket := range series.Buckets {
 		if bucket.Value != nil {
-			values[bucket.BucketStart.In(bangkokZone).Format("01-02 15:04")] = *bucket.Value
+			values[bucket.BucketStart.In(condition.BangkokZone).Format("01-02 15:04")] = *bucket.Value
 		}
 	}
 	return values

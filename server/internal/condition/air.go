@@ -1,4 +1,5 @@
-// Package condition derives statuses, levels and trends from readings. It has no I/O and no clock.
+// Package condition holds the rules that derive statuses, levels, trends and statistics from readings. It has no I/O
+// and no clock.
 package condition
 
 import (

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 
+	"kilopost/internal/contract"
 	"kilopost/internal/importer/tabular"
 )
 
@@ -129,8 +130,7 @@ var datasets = []dataset{
 		name: "sites", table: "sites", scopeColumn: "system_type",
 		columns: []column{
 			idColumn,
-			{name: "systemType", sqlName: "system_type", parse: newEnumParser(
-				"cctv", "incident", "counting", "signal", "crosswalk", "lighting", "vms", "wim", "tunnelBridge")},
+			{name: "systemType", sqlName: "system_type", parse: newEnumParser(contract.SystemTypes...)},
 			nameColumn, roadNoColumn, provinceColumn,
 			{name: "areaCode", sqlName: "area_code", parse: parseAreaCode},
 			latColumn, lngColumn, nameEnColumn, kilometerColumn,

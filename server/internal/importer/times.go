@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"strings"
 	"time"
+
+	"kilopost/internal/condition"
 )
 
 const (
@@ -13,10 +15,7 @@ const (
 	maxTimeCacheSize = 10_000
 )
 
-var (
-	bangkokZone  = time.FixedZone("ICT", 7*60*60)
-	earliestTime = time.Date(2000, time.January, 1, 0, 0, 0, 0, bangkokZone)
-)
+var earliestTime = time.Date(2000, time.January, 1, 0, 0, 0, 0, condition.BangkokZone)
 
 func parseTime(state *parseContext, text string) (any, error) {
 	return state.parsePastTime(text)
@@ -53,5 +52,5 @@ func (state *parseContext) parsePastTime(text string) (time.Time, error) {
 }
 
 func formatTime(instant time.Time) string {
-	return instant.In(bangkokZone).Format("2006-01-02 15:04-07:00")
+	return instant.In(condition.BangkokZone).Format("2006-01-02 15:04-07:00")
 }

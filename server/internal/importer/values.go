@@ -3,6 +3,7 @@ package importer
 import (
 	"errors"
 	"fmt"
+	"maps"
 	"net/url"
 	"regexp"
 	"slices"
@@ -10,6 +11,7 @@ import (
 	"time"
 	"unicode/utf8"
 
+	"kilopost/internal/condition"
 	"kilopost/internal/importer/cell"
 	"kilopost/internal/search"
 )
@@ -27,10 +29,7 @@ var (
 	longitudeRange = numberRange{97, 106}
 	kilometerRange = numberRange{0, 2000}
 
-	knownMetrics = []string{
-		"vehicleCount", "incidentCount", "crossingCount", "overloadCount", "energyKwh",
-		"speedKmh", "cycleSeconds", "availabilityPercent", "lampsOnPercent", "grossWeightTonnes",
-	}
+	knownMetrics        = slices.Sorted(maps.Keys(condition.KnownMetrics))
 	passwordHashPattern = regexp.MustCompile(`^\$2[aby]\$(0[4-9]|1[0-4])\$[./A-Za-z0-9]{53}$`)
 )
 
@@ -57,7 +56,7 @@ type numberRange struct {
 	min, max float64
 }
 
-func (r numberRange) check(number float64) error {
+func (r numberRange) checkNumber(number float64) error {
 	if number < r.min || number > r.max {
 		return fmt.Errorf("must be between %.0f and %.0f", r.min, r.max)
 	}
@@ -70,7 +69,7 @@ func newIntegerParser(bounds numberRange) parseFunc {
 		if err != nil {
 			return nil, err
 		}
-		return number, bounds.check(float64(number))
+		return number, bounds.checkNumber(float64(number))
 	}
 }
 
@@ -80,7 +79,7 @@ func newDecimalParser(bounds numberRange) parseFunc {
 		if err != nil {
 			return nil, err
 		}
-		return number, bounds.check(number)
+		return number, bounds.checkNumber(number)
 	}
 }
 
@@ -90,10 +89,10 @@ func newDegreesParser(bounds, otherAxisBounds numberRange) parseFunc {
 		if err != nil {
 			return nil, errors.New("must be decimal degrees such as 14.3532")
 		}
-		if otherAxisBounds.check(degrees) == nil {
-			return nil, fmt.Errorf("%w; lat and lng appear to be swapped", bounds.check(degrees))
+		if otherAxisBounds.checkNumber(degrees) == nil {
+			return nil, fmt.Errorf("%w; lat and lng appear to be swapped", bounds.checkNumber(degrees))
 		}
-		return degrees, bounds.check(degrees)
+		return degrees, bounds.checkNumber(degrees)
 	}
 }
 
@@ -102,7 +101,7 @@ func parseKilometer(_ *parseContext, text string) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	return kilometer, kilometerRange.check(kilometer)
+	return kilometer, kilometerRange.checkNumber(kilometer)
 }
 
 // parseMetricValue allows a negative value only for an unknown metric, which may be a temperature or a difference.
@@ -145,7 +144,11 @@ func findKeyword(keywords []string, text string) (keyword string, isKnown bool) 
 	return keywords[index], true
 }
 
-func newEnumParser(keywords ...string) parseFunc {
+func newEnumParser[Keyword ~string](values ...Keyword) parseFunc {
+	keywords := make([]string, len(values))
+	for index, value := range values {
+		keywords[index] = string(value)
+	}
 	return func(_ *parseContext, text string) (any, error) {
 		if keyword, isKnown := findKeyword(keywords, text); isKnown {
 			return keyword, nil

@@ -6,16 +6,17 @@ import (
 	"strings"
 	"time"
 
+	"kilopost/internal/condition"
 	"kilopost/internal/search"
 )
-
-const defaultUTCOffset = 7 * time.Hour
 
 var (
 	// The groups are hour, minute, second, fraction, meridiem and zone.
 	clockPattern       = regexp.MustCompile(`^(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)? ?(am|pm)? ?(.*)$`)
 	zoneOffsetPattern  = regexp.MustCompile(`^(?:utc|gmt)?([+-])(\d\d?)(?::?([0-5]\d))?$`)
 	dayFractionPattern = regexp.MustCompile(`^(?:0|0[.,]\d+|\d(?:\.\d+)?e-0*[1-9]\d?)$`)
+	// Thai writes a time of day as "14.30 น.". Without that unit, a number with a dot could be a fraction.
+	thaiClockPattern = regexp.MustCompile(`(?: ?เวลา ?| )(\d\d?)[.:](\d\d)(:\d\d)? ?น\.$`)
 
 	errNotClock = errors.New("must have a time of day such as 14:30, 14:30:00 or 2:30 PM")
 	errNotZone  = errors.New("must end with a UTC offset such as +07:00 or Z, or with none for UTC+7")
@@ -62,12 +63,15 @@ func (p TimeParser) parseSerial(dayNumber, fraction, clock string) (time.Time, e
 
 func normalizeTime(text string) string {
 	text = strings.ToLower(search.ConvertThaiDigits(NormalizeSpace(text)))
-	return strings.TrimSpace(strings.TrimSuffix(text, "น."))
+	if strings.HasSuffix(text, "น.") {
+		return thaiClockPattern.ReplaceAllString(text, " $1:$2$3")
+	}
+	return text
 }
 
 func addTimeOfDay(date time.Time, clock string, acceptsDayFraction bool) (time.Time, error) {
 	if clock == "" {
-		return date.Add(-defaultUTCOffset), nil
+		return date.Add(-condition.BangkokOffset), nil
 	}
 	if acceptsDayFraction && dayFractionPattern.MatchString(clock) {
 		fraction, err := parsePlainNumber(strings.Replace(clock, ",", ".", 1))
@@ -75,7 +79,7 @@ func addTimeOfDay(date time.Time, clock string, acceptsDayFraction bool) (time.T
 			return time.Time{}, errNotClock
 		}
 		sinceMidnight := time.Duration(fraction * float64(24*time.Hour)).Round(time.Second)
-		return date.Add(sinceMidnight - defaultUTCOffset), nil
+		return date.Add(sinceMidnight - condition.BangkokOffset), nil
 	}
 	sinceMidnight, zone, err := parseClock(clock)
 	if err != nil {
@@ -115,7 +119,7 @@ func parseClock(clock string) (sinceMidnight time.Duration, zone string, err err
 func parseUTCOffset(zone string) (time.Duration, error) {
 	switch zone {
 	case "", "ict":
-		return defaultUTCOffset, nil
+		return condition.BangkokOffset, nil
 	case "z", "utc", "gmt":
 		return 0, nil
 	}
