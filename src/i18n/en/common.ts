@@ -15,7 +15,7 @@ export const common = {
   noConnection: 'No connection',
   unavailable: 'Temporarily unavailable (field network or power)',
   lastUpdated: 'Last updated {{time}}',
-  kilometer: 'km {{post}}',
+  kilometer: 'km\u00A0{{post}}',
   sessionEnded: 'Your session has ended. Sign in again to use staff tools.',
   tabs: {
     home: 'Home',
@@ -27,8 +27,8 @@ export const common = {
     alerts: 'Alerts',
   },
   distance: {
-    meters: '{{value}} m',
-    kilometers: '{{value}} km',
+    meters: '{{value}}\u00A0m',
+    kilometers: '{{value}}\u00A0km',
   },
   duration: {
     underMinute: 'under 1 min',

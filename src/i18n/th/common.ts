@@ -17,7 +17,7 @@ export const common: typeof english = {
   noConnection: 'ไม่มีการเชื่อมต่อ',
   unavailable: 'ไม่มีข้อมูลชั่วคราว (เครือข่ายหรือไฟฟ้าในพื้นที่ขัดข้อง)',
   lastUpdated: 'อัปเดตล่าสุด {{time}}',
-  kilometer: 'กม. {{post}}',
+  kilometer: 'กม.\u00A0{{post}}',
   sessionEnded: 'เซสชันหมดอายุแล้ว เข้าสู่ระบบอีกครั้งเพื่อใช้งานส่วนเจ้าหน้าที่',
   tabs: {
     home: 'หน้าแรก',
@@ -29,8 +29,8 @@ export const common: typeof english = {
     alerts: 'แจ้งเตือน',
   },
   distance: {
-    meters: '{{value}} ม.',
-    kilometers: '{{value}} กม.',
+    meters: '{{value}}\u00A0ม.',
+    kilometers: '{{value}}\u00A0กม.',
   },
   duration: {
     underMinute: 'ไม่ถึง 1 นาที',

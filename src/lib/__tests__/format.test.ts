@@ -15,11 +15,11 @@ it.each([
 });
 
 it.each([
-  [0.847, '850 m'],
-  [0.998, '1.0 km'],
-  [2.14, '2.1 km'],
-  [9.97, '10 km'],
-  [1234.2, '1,234 km'],
+  [0.847, '850\u00A0m'],
+  [0.998, '1.0\u00A0km'],
+  [2.14, '2.1\u00A0km'],
+  [9.97, '10\u00A0km'],
+  [1234.2, '1,234\u00A0km'],
 ])('formatDistance writes %d km as "%s"', (distanceKm, expected) => {
   expect(formatDistance(distanceKm, createDisplayContext().t)).toBe(expected);
 });

@@ -10,7 +10,7 @@ it('gives the road, kilometre, status and dated time', () => {
 
   expect(buildShareText(point, 'Ayutthaya', context).split('\n')).toEqual([
     'Bang Ban bridge',
-    'อย.4005 · km 12+500 · Ayutthaya',
+    'อย.4005 · km\u00A012+500 · Ayutthaya',
     'Impassable · Flooded, 42 cm, rising',
     'Read at 10 Jan 2027 17:55 · Kilopost',
   ]);

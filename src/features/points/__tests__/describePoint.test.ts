@@ -121,6 +121,6 @@ it('calls a point without a reading temporarily unavailable', () => {
 
 it('keeps kilometre 0 in a location', () => {
   expect(formatPointLocation(createPoint({ kilometer: 0 }), 'Ayutthaya', context.t)).toBe(
-    'อย.4005 · km 0+000 · Ayutthaya',
+    'อย.4005 · km\u00A00+000 · Ayutthaya',
   );
 });
