@@ -56,7 +56,12 @@ export function CameraStatusOverlay({ playback, size }: CameraStatusOverlayProps
         {description.label}
       </Typography>
       {detail && (
-        <Typography variant={isLarge ? 'label' : 'caption'} numberOfLines={size === 'small' ? 1 : 2} {...textProps}>
+        <Typography
+          variant={isLarge ? 'label' : 'caption'}
+          numberOfLines={size === 'small' ? 1 : 2}
+          style={size === 'small' && isCompact && styles.compactTime}
+          {...textProps}
+        >
           {detail}
         </Typography>
       )}
@@ -81,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   liveBadge: { backgroundColor: colors.live },
   smallLiveText: { fontSize: 10, lineHeight: 14 },
+  compactTime: { fontSize: 10 },
   message: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -54,13 +54,15 @@ export function getTileState(input: TileInput, phase: PlaybackPhase): TileState 
 export function describeTile(camera: Camera, state: TileState, { t, language, now }: DisplayContext): TileDescription {
   const label = state === 'noConnection' ? t('common.noConnection') : t(`cameras.state.${state}`);
   const hasStill = STATES_WITH_STILL.includes(state) && camera.lastImageUrl !== null && !isMediaExpired(camera, now);
+  // With no-break spaces, a narrow tile wraps before the time and not inside it.
+  const formatTime = (instant: string): string => formatTimestamp(instant, now, language).replace(/ /g, '\u00A0');
 
   if (hasStill) {
-    const time = camera.lastImageAt && formatTimestamp(camera.lastImageAt, now, language);
+    const time = camera.lastImageAt && formatTime(camera.lastImageAt);
     return { label, detail: time ? t('cameras.lastImage', { time }) : t('cameras.lastImageUndated'), time, hasStill };
   }
   if (state === 'offline' && camera.offlineSince) {
-    const time = formatTimestamp(camera.offlineSince, now, language);
+    const time = formatTime(camera.offlineSince);
     return { label, detail: t('cameras.offlineSince', { time }), time, hasStill };
   }
   return { label, detail: null, time: null, hasStill };
