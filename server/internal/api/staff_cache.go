@@ -66,7 +66,7 @@ func (s *Server) cacheStaffLists(next http.Handler) http.Handler {
 		isGzip := isGzipAccepted(r)
 		key := fmt.Sprintf("%q %t %s", r.URL.RequestURI(), isGzip, s.describeAudience(r))
 		response, err := s.staffCache.responses.getOrLoad(r.Context(), key, kinds, func(ctx context.Context) (*bufferedResponse, int, error) {
-			response := recordResponse(s.recoverPanics(next), r.WithContext(ctx))
+			response := recordResponse(next, r.WithContext(ctx))
 			if response.status != http.StatusOK {
 				return response, 0, errUncacheableResponse
 			}

@@ -3,7 +3,9 @@ package cache
 
 import (
 	"context"
+	"fmt"
 	"math"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -53,7 +55,7 @@ func (c *Cache[V]) GetOrLoad(ctx context.Context, key string, load func() (Entry
 		if value, isFound := c.Get(key); isFound {
 			return value, nil
 		}
-		entry, err := load()
+		entry, err := runLoad(load)
 		if err == nil {
 			c.Set(key, entry)
 		}
@@ -67,6 +69,16 @@ func (c *Cache[V]) GetOrLoad(ctx context.Context, key string, load func() (Entry
 		var zero V
 		return zero, ctx.Err()
 	}
+}
+
+// runLoad returns a panic as an error. A load runs in a goroutine of its own, where a panic would end the process.
+func runLoad[V any](load func() (Entry[V], error)) (entry Entry[V], err error) {
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("load panicked: %v\n%s", value, debug.Stack())
+		}
+	}()
+	return load()
 }
 
 // Get returns the value of key, unless it is absent or expired.

@@ -69,6 +69,14 @@ func TestErrorIsNotStored(t *testing.T) {
 	require.False(t, hasKey(c, "a"))
 }
 
+func TestPanicInALoadIsReturnedAsAnError(t *testing.T) {
+	c := New[string](10_000, time.Now)
+
+	_, err := c.GetOrLoad(t.Context(), "a", func() (Entry[string], error) { panic("index out of range") })
+
+	require.ErrorContains(t, err, "load panicked: index out of range")
+}
+
 func TestConcurrentCallersShareALoadThatOutlivesTheFirstOfThem(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		c := New[string](10_000, time.Now)
