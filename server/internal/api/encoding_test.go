@@ -3,8 +3,10 @@ package api
 import (
 	"bytes"
 	"compress/gzip"
+	"context"
 	"io"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -91,6 +93,22 @@ func TestResponseCacheHoldsOnlySharedSuccessfulResponses(t *testing.T) {
 
 	server.get(t, "/points?layer=flood")
 	require.Positive(t, server.api.responseCache.GetSizeBytes())
+}
+
+// net/http also cancels the request of a client that has only closed its sending side, and still reads the response.
+func TestCanceledWaitForASharedResponseAnswers503(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	handler := server.api.cacheSharedResponses(http.HandlerFunc(func(http.ResponseWriter, *http.Request) {
+		cancel()
+		<-t.Context().Done()
+	}))
+	recorder := httptest.NewRecorder()
+
+	handler.ServeHTTP(recorder, httptest.NewRequestWithContext(ctx, http.MethodGet, "/overview", nil))
+
+	require.Equal(t, http.StatusServiceUnavailable, recorder.Code)
 }
 
 func TestProblemIsNotCacheable(t *testing.T) {

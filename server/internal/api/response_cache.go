@@ -41,8 +41,7 @@ func (s *Server) cacheSharedResponses(next http.Handler) http.Handler {
 		}
 
 		s.responseCache.Remove(key)
-		// An error is either errUncacheableResponse, which comes with its response, or the client's departure.
-		response, _ := s.responseCache.GetOrLoad(r.Context(), key, func() (cache.Entry[snapshotResponse], error) {
+		response, err := s.responseCache.GetOrLoad(r.Context(), key, func() (cache.Entry[snapshotResponse], error) {
 			built, err := buildSharedResponse(next, r, stored.bufferedResponse)
 			return cache.Entry[snapshotResponse]{
 				Value:     snapshotResponse{built, snapshot.Version},
@@ -50,9 +49,12 @@ func (s *Server) cacheSharedResponses(next http.Handler) http.Handler {
 				ExpiresAt: s.now().Add(responseCacheLifetime),
 			}, err
 		})
-		if response.bufferedResponse != nil {
-			response.writeTo(w, r)
+		// errUncacheableResponse comes with its response. Any other error has none.
+		if response.bufferedResponse == nil {
+			s.writeError(w, r, err)
+			return
 		}
+		response.writeTo(w, r)
 	})
 }
 
