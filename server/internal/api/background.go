@@ -35,7 +35,7 @@ func (s *Server) runScheduledJobs(ctx context.Context) {
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	updateBaselines := s.newJob(ctx, "update baselines", s.catalog.UpdateBaselines)
 	scheduler.Schedule(cron.Every(15*time.Second), updateBaselines)
-	scheduler.Schedule(cron.Every(time.Hour), s.newJob(ctx, "prune sessions", s.auth.PruneSessions))
+	scheduler.Schedule(cron.Every(time.Hour), s.newJob(ctx, "prune sessions", s.pruneSessions))
 	scheduler.Schedule(cron.Every(time.Hour), s.newJob(ctx, "prune write log", s.pruneWriteLog))
 	updateBaselines()
 	scheduler.Start()
@@ -51,6 +51,12 @@ func (s *Server) newJob(ctx context.Context, name string, run func(context.Conte
 			s.logger.Warn("job failed", "job", name, "error", err)
 		}
 	}
+}
+
+func (s *Server) pruneSessions(ctx context.Context) error {
+	return store.RunJob(ctx, s.pool, "sessions", func(queries *store.Queries) error {
+		return queries.DeleteEndedSessions(ctx, s.now())
+	})
 }
 
 func (s *Server) pruneWriteLog(ctx context.Context) error {

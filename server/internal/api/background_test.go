@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"kilopost/internal/auth"
 	"kilopost/internal/contract"
 	"kilopost/internal/store"
 	"kilopost/internal/store/storetest"
@@ -93,11 +94,23 @@ func TestWriteDuringOutageReachesSnapshotAfterRecovery(t *testing.T) {
 	server.waitForFloodedPoint(t)
 }
 
+func TestPruneSessionsDeletesOnlyExpiredAndRevokedSessions(t *testing.T) {
+	t.Parallel()
+	server, _ := newStaffTestServer(t)
+	server.clock.Advance(auth.RefreshTokenLifetime)
+	server.logOut(t, server.logIn(t, "engineer"))
+	active := server.logIn(t, "engineer")
+
+	require.NoError(t, server.api.pruneSessions(t.Context()))
+
+	require.Equal(t, 1, storetest.QueryValue[int](t, server.database, "SELECT count(*) FROM sessions"))
+	require.Equal(t, http.StatusOK, server.get(t, "/sites", withBearer(active.AccessToken)).status)
+}
+
 func TestJobsRunWithServerRoleGrants(t *testing.T) {
 	t.Parallel()
 	server := newIdleTestServer(t, storetest.NewDatabase(t))
 
 	require.NoError(t, server.api.catalog.UpdateBaselines(t.Context()))
-	require.NoError(t, server.api.auth.PruneSessions(t.Context()))
 	require.NoError(t, server.api.pruneWriteLog(t.Context()))
 }

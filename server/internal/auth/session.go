@@ -65,14 +65,6 @@ func (s *Service) LogOut(ctx context.Context, refreshToken string) error {
 	return nil
 }
 
-// PruneSessions deletes expired and revoked sessions. It does nothing while another instance is pruning.
-func (s *Service) PruneSessions(ctx context.Context) error {
-	if err := s.queries.DeleteEndedSessions(ctx, s.now()); err != nil {
-		return fmt.Errorf("delete ended sessions: %w", err)
-	}
-	return nil
-}
-
 func (s *Service) issueTokens(principal Principal, generation int64) (Session, error) {
 	now := s.now()
 	principal.ExpiresAt = now.Add(AccessTokenLifetime)

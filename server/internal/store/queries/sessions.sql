@@ -41,6 +41,4 @@ RETURNING sessions.generation, sessions.revoked_at, accounts.id AS account_id, a
 UPDATE sessions SET revoked_at = @now::timestamptz WHERE id = @session_id AND revoked_at IS NULL;
 
 -- name: DeleteEndedSessions :exec
-DELETE FROM sessions
-WHERE (SELECT pg_try_advisory_xact_lock(hashtext('kilopost prune sessions')))
-    AND (expires_at <= @now::timestamptz OR revoked_at IS NOT NULL);
+DELETE FROM sessions WHERE expires_at <= @now::timestamptz OR revoked_at IS NOT NULL;
