@@ -23,16 +23,15 @@ const (
 	accessCheckTimeout = 3 * time.Second
 	// minEventInterval merges a burst of writes into one event per kind, and so into one refetch.
 	minEventInterval = 500 * time.Millisecond
+	// One write to accounts makes every stream check its session. Together they must not occupy the connection pool.
+	maxConcurrentAccessChecks = 2
 )
-
-// accessCheckWorkers limits concurrent checks: one write to accounts makes every stream check its session, and
-// together they must not occupy the connection pool.
-var accessCheckWorkers = semaphore.NewWeighted(2)
 
 // eventStream is one open response of /staff/events.
 type eventStream struct {
 	writer       http.ResponseWriter
 	auth         *auth.Service
+	accessChecks *semaphore.Weighted
 	principal    auth.Principal
 	subscription *events.Subscription
 }
@@ -49,7 +48,7 @@ func (s *Server) streamStaffEvents(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Content-Type", "text/event-stream")
 	w.Header().Set("Cache-Control", "no-store")
 	w.Header().Set("X-Accel-Buffering", "no") // nginx would buffer the stream.
-	stream := &eventStream{writer: w, auth: s.auth, principal: principal, subscription: subscription}
+	stream := &eventStream{writer: w, auth: s.auth, accessChecks: s.accessChecks, principal: principal, subscription: subscription}
 	if err := stream.writeText(""); err != nil {
 		return
 	}
@@ -107,10 +106,10 @@ func (e *eventStream) checkAccess(ctx context.Context) error {
 	// The wait is limited, so that heartbeats continue while the database hangs.
 	ctx, cancel := context.WithTimeout(ctx, accessCheckTimeout)
 	defer cancel()
-	if err := accessCheckWorkers.Acquire(ctx, 1); err != nil {
+	if err := e.accessChecks.Acquire(ctx, 1); err != nil {
 		return err
 	}
-	defer accessCheckWorkers.Release(1)
+	defer e.accessChecks.Release(1)
 
 	principal, err := e.auth.ReloadPrincipal(ctx, e.principal)
 	if err != nil {

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 
 	"kilopost/internal/auth"
 	"kilopost/internal/cache"
@@ -45,6 +46,7 @@ type Server struct {
 
 	responseCache *cache.Cache[snapshotResponse]
 	staffCache    staffCache
+	accessChecks  *semaphore.Weighted
 	metrics       *metrics
 	handler       http.Handler
 	isDraining    atomic.Bool
@@ -69,6 +71,7 @@ func NewServer(options Options) (*Server, error) {
 		hub:           events.NewHub(),
 		relay:         relay,
 		responseCache: cache.New[snapshotResponse](maxResponseCacheBytes, options.Now),
+		accessChecks:  semaphore.NewWeighted(maxConcurrentAccessChecks),
 	}
 	server.staffCache = newStaffCache(server.hub, options.Now)
 	server.metrics = newMetrics(server)
