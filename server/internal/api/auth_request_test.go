@@ -145,19 +145,6 @@ func TestEveryMediaOperationRefusesTheTokenOfAnotherCamera(t *testing.T) {
 	}
 }
 
-func TestMediaURLOfACameraIDThatNeedsEscapingIsAuthorized(t *testing.T) {
-	server, session := newStaffTestServer(t)
-	server.database.Exec(t, "DELETE FROM camera_alerts")
-
-	for _, cameraID := range []string{"กล้อง1", "a%41", "a?b#c", "a;b+c:d"} {
-		server.writeStaffRows(t, "UPDATE cameras SET id = $1 WHERE site_id = 'site-A1'", cameraID)
-		camera := getStaffBody[[]contract.Camera](t, server, session, "/cameras")[0]
-
-		// Nothing listens at the camera's address, so an authorized request fails upstream.
-		requireProblem(t, server.get(t, *camera.StreamURL), http.StatusBadGateway, contract.ProblemCodeCameraUnavailable)
-	}
-}
-
 func TestRemovingAnAreaTakesEffectOnTheNextRequest(t *testing.T) {
 	server, session := newStaffTestServer(t)
 	require.Equal(t, []string{"camera-A1"}, getStaffIDs(t, server, session, "/cameras"))

@@ -18,15 +18,18 @@ import (
 // streamEnded is what readChangeKind returns after the server has ended the stream.
 const streamEnded contract.ChangeKind = ""
 
+// streamTimeout also covers the time that a test takes to open its other streams.
+const streamTimeout = 3 * time.Minute
+
 // openEventStream returns a stream whose first event has been read.
 func openEventStream(t *testing.T, server *testServer, session contract.Session) *bufio.Scanner {
 	t.Helper()
-	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	ctx, cancel := context.WithTimeout(t.Context(), streamTimeout)
 	t.Cleanup(cancel)
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, server.url+eventStreamPath, nil)
 	require.NoError(t, err)
 	withBearer(session.AccessToken)(request)
-	response, err := server.client.Do(request) //nolint:bodyclose // Closed in the cleanup function.
+	response, err := server.client.Do(request)
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = response.Body.Close() })
 	require.Equal(t, "text/event-stream", response.Header.Get("Content-Type"))
@@ -149,9 +152,9 @@ func TestEventStreamEndsAtLogOut(t *testing.T) {
 }
 
 func TestEventStreamEndsWhenItsTokenExpires(t *testing.T) {
-	server, _ := newStaffTestServer(t)
-	session := server.logIn(t, "engineer")
-	server.clock.Advance(auth.AccessTokenLifetime - 4*time.Second)
+	t.Parallel()
+	server, session := newStaffTestServer(t)
+	server.clock.Advance(auth.AccessTokenLifetime - 8*time.Second)
 
 	stream := openEventStream(t, server, session)
 

@@ -65,11 +65,7 @@ func TestGetStaffHomeNeverSeesTheEmptyTableOfATruncateAndReload(t *testing.T) {
 		response, err = server.api.GetStaffHome(ctx, contract.GetStaffHomeRequestObject{})
 		return err
 	})
-	require.Eventually(t, func() bool {
-		var isWaiting bool
-		err := writer.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_locks WHERE relation = 'equipment'::regclass AND NOT granted)").Scan(&isWaiting)
-		return err == nil && isWaiting
-	}, waitTimeout, pollInterval)
+	server.database.WaitForBlockedQuery(t)
 
 	require.NoError(t, writer.Commit(t.Context()))
 

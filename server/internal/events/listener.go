@@ -36,9 +36,9 @@ func Listen(ctx context.Context, config *pgx.ConnConfig, channel string, logger 
 	for ctx.Err() == nil {
 		conn, err := openListenConnection(ctx, config, channel)
 		if err == nil {
+			onChange(Change{Table: Wildcard, Scope: Wildcard})
 			logger.Info("change listener connected")
 			isFailureLogged = false
-			onChange(Change{Table: Wildcard, Scope: Wildcard})
 			err = receiveChanges(ctx, conn, onChange)
 			closeConnection(conn)
 		}

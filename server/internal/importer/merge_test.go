@@ -4,7 +4,6 @@ import (
 	"context"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
@@ -114,9 +113,7 @@ func TestImportInterruptedAfterItsUpdateChangesNothing(t *testing.T) {
 		_, err := Import(ctx, database.Pool, newSource("roadNo,name\nอย.4005,renamed\nนบ.1001,new"), Options{Dataset: "roads"})
 		return err
 	})
-	require.Eventually(t, func() bool {
-		return database.countRows(t, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == 1
-	}, time.Minute, 10*time.Millisecond)
+	database.WaitForBlockedQuery(t)
 	interrupt()
 
 	require.ErrorIs(t, group.Wait(), context.Canceled)

@@ -44,30 +44,14 @@ func newPopulatedDatabase(t *testing.T) *storetest.Database {
 	return database
 }
 
-func openConnection(t *testing.T, databaseURL string) *pgx.Conn {
-	t.Helper()
-	connection, err := pgx.Connect(t.Context(), databaseURL)
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = connection.Close(context.Background()) })
-	return connection
-}
-
 // beginTransaction runs sql in a transaction that stays open.
 func beginTransaction(t *testing.T, database *storetest.Database, sql string) pgx.Tx {
 	t.Helper()
-	transaction, err := openConnection(t, database.URL).Begin(t.Context())
+	transaction, err := storetest.OpenConnection(t, database.URL).Begin(t.Context())
 	require.NoError(t, err)
 	_, err = transaction.Exec(t.Context(), sql)
 	require.NoError(t, err)
 	return transaction
-}
-
-func waitForLockWaiter(t *testing.T, database *storetest.Database) {
-	t.Helper()
-	require.Eventually(t, func() bool {
-		return storetest.QueryValue[bool](t, database,
-			"SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')")
-	}, waitTimeout, 10*time.Millisecond)
 }
 
 type executor interface {

@@ -16,7 +16,7 @@ import (
 func TestWriterRoleMaintainsEveryAuthorityTable(t *testing.T) {
 	t.Parallel()
 	database := storetest.NewDatabase(t)
-	writer := openConnection(t, storetest.NewRoleURL(t, database, storetest.WriterRole))
+	writer := storetest.OpenConnection(t, storetest.NewRoleURL(t, database, storetest.WriterRole))
 
 	_, err := writer.Exec(t.Context(), insertRowsSQL+`
 		UPDATE cameras SET online = false;
@@ -30,7 +30,7 @@ func TestWriterRoleMaintainsEveryAuthorityTable(t *testing.T) {
 func TestWriterRoleReadsTimeWithoutOffsetAsThaiTime(t *testing.T) {
 	t.Parallel()
 	database := storetest.NewDatabase(t)
-	writer := openConnection(t, storetest.NewRoleURL(t, database, storetest.WriterRole))
+	writer := storetest.OpenConnection(t, storetest.NewRoleURL(t, database, storetest.WriterRole))
 
 	_, err := writer.Exec(t.Context(), insertRowsSQL)
 
@@ -41,7 +41,7 @@ func TestWriterRoleReadsTimeWithoutOffsetAsThaiTime(t *testing.T) {
 
 func TestWriterRoleCannotReadServerTables(t *testing.T) {
 	t.Parallel()
-	writer := openConnection(t, storetest.NewRoleURL(t, storetest.NewDatabase(t), storetest.WriterRole))
+	writer := storetest.OpenConnection(t, storetest.NewRoleURL(t, storetest.NewDatabase(t), storetest.WriterRole))
 
 	for _, table := range []string{"sessions", "traffic_baselines", "traffic_baseline_invalidations", "device_status_writes"} {
 		requireRejected(t, writer, "TABLE "+table, pgerrcode.InsufficientPrivilege)
@@ -51,7 +51,7 @@ func TestWriterRoleCannotReadServerTables(t *testing.T) {
 func TestServerRoleCanWriteOnlyItsOwnTables(t *testing.T) {
 	t.Parallel()
 	database := storetest.NewDatabase(t)
-	role := openConnection(t, storetest.NewRoleURL(t, database, storetest.ServerRole)).Config().User
+	role := storetest.OpenConnection(t, storetest.NewRoleURL(t, database, storetest.ServerRole)).Config().User
 
 	writableTables := listValues(t, database, `
 		SELECT relname::text FROM pg_class

@@ -81,6 +81,10 @@ func applyMigrations(databaseURL string, files fs.FS) error {
 			return fmt.Errorf("migration %d was interrupted; run `kilopost migrate --force-version %d` if its changes are absent, "+
 				"or `--force-version %d` if they are present", dirty.Version, dirty.Version-1, dirty.Version)
 		}
+		// The library looks for the file of the stored version.
+		if errors.Is(err, fs.ErrNotExist) {
+			return fmt.Errorf("database schema is newer than version %d, the latest that this binary has", GetLatestSchemaVersion())
+		}
 		return recoverFailedMigration(migrator, err)
 	})
 }

@@ -48,6 +48,14 @@ func TestMigrateAcceptsCurrentSchema(t *testing.T) {
 	require.NoError(t, store.Migrate(storetest.NewDatabase(t).URL))
 }
 
+func TestMigrateReportsSchemaOfNewerBinary(t *testing.T) {
+	t.Parallel()
+	database := storetest.NewDatabase(t)
+	database.Exec(t, "UPDATE schema_migrations SET version = version + 1")
+
+	require.ErrorContains(t, store.Migrate(database.URL), "database schema is newer than version")
+}
+
 func TestFailedMigrationIsRolledBackAndCanBeRetried(t *testing.T) {
 	t.Parallel()
 	database := storetest.NewEmptyDatabase(t)
@@ -106,7 +114,7 @@ func TestCheckSchemaVersionSucceedsWhileNewerMigrationRuns(t *testing.T) {
 	scripts := append(make([]string, store.GetLatestSchemaVersion()), lockSQL)
 	migrationResult := make(chan error, 1)
 	go func() { migrationResult <- store.ApplyMigrations(database.URL, buildMigrations(scripts...)) }()
-	waitForLockWaiter(t, database)
+	database.WaitForBlockedQuery(t)
 
 	require.NoError(t, store.CheckSchemaVersion(t.Context(), database.Pool))
 

@@ -13,7 +13,7 @@ const beginTimeout = 5 * time.Second
 
 // The tables are locked before the first query fixes the snapshot: TRUNCATE is not MVCC-safe, so a table truncated
 // after that point would read as empty. lock_timeout is below PostgreSQL's default deadlock_timeout, so that this
-// reader gives way before a writer is chosen as a deadlock victim.
+// reader times out before a writer is chosen as a deadlock victim.
 const beginCatalogRead = `
 BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY;
 SET LOCAL lock_timeout = '500ms';

@@ -43,7 +43,7 @@ func TestReadCatalogBlocksTruncateOfTablesNotYetRead(t *testing.T) {
 	require.NoError(t, err)
 }
 
-func TestReadCatalogGivesWayToWriterThatHoldsLock(t *testing.T) {
+func TestReadCatalogTimesOutWhileWriterHoldsLock(t *testing.T) {
 	t.Parallel()
 	database := newPopulatedDatabase(t)
 	beginTransaction(t, database, "TRUNCATE flood_readings")

@@ -16,7 +16,7 @@ func collectNotifications(t *testing.T, database *storetest.Database, sql string
 	t.Helper()
 	ctx, cancel := context.WithTimeout(t.Context(), waitTimeout)
 	defer cancel()
-	listener := openConnection(t, database.URL)
+	listener := storetest.OpenConnection(t, database.URL)
 	defer listener.Close(ctx)
 	_, err := listener.Exec(ctx, "LISTEN "+store.ChangeChannel)
 	require.NoError(t, err)

@@ -1,7 +1,6 @@
 package systemtest
 
 import (
-	"context"
 	"net/http"
 	"net/http/httptest"
 	"testing"
@@ -62,31 +61,10 @@ func (f fixture) newServerProxy(t *testing.T) *storetest.Proxy {
 	return storetest.NewProxy(t, &storetest.Database{Name: f.database.Name, URL: f.serverURL, Pool: pool})
 }
 
-// openConnection returns a connection with PostgreSQL's defaults for its role, like the web system's.
-func openConnection(t *testing.T, databaseURL string) *pgx.Conn {
-	t.Helper()
-	connection, err := pgx.Connect(t.Context(), databaseURL)
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = connection.Close(context.Background()) })
-	return connection
-}
-
 func execSQL(t *testing.T, connection *pgx.Conn, sql string) {
 	t.Helper()
 	_, err := connection.Exec(t.Context(), sql)
 	require.NoError(t, err)
-}
-
-// waitForBlockedQuery waits until a query in the fixture's database is waiting for a lock.
-func (f fixture) waitForBlockedQuery(t *testing.T) {
-	t.Helper()
-	require.Eventually(t, func() bool {
-		var isBlocked bool
-		err := f.database.Pool.QueryRow(t.Context(), `SELECT EXISTS (
-			SELECT FROM pg_stat_activity WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0
-		)`).Scan(&isBlocked)
-		return err == nil && isBlocked
-	}, waitTimeout, pollInterval)
 }
 
 func getStreamURL(t *testing.T, client apiClient, session contract.Session) string {

@@ -40,11 +40,11 @@ func TestInterruptedImportChangesNothing(t *testing.T) {
 			require.Zero(t, startImport(t, f.writerURL, "points", buildPointsCSV("before", importedRowCount)).waitForExit(t))
 			expectedDigest := storetest.QueryValue[string](t, f.database, pointsDigestSQL)
 			// The import updates the existing rows, then blocks on inserting this uncommitted key.
-			blocker := openConnection(t, f.writerURL)
+			blocker := storetest.OpenConnection(t, f.writerURL)
 			execSQL(t, blocker, `BEGIN; INSERT INTO points (id, layer, name, road_no, province_code, lat, lng)
 				VALUES ('p0999', 'signal', 'blocker', 'อย.4005', 'TH-14', 14.3, 100.5)`)
 			interrupted := startImport(t, f.writerURL, "points", buildPointsCSV("after", 2*importedRowCount))
-			f.waitForBlockedQuery(t)
+			f.database.WaitForBlockedQuery(t)
 
 			require.NoError(t, interrupted.command.Process.Signal(signal))
 

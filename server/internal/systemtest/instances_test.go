@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"kilopost/internal/contract"
+	"kilopost/internal/store/storetest"
 )
 
 // startLoadBalancer sends requests to each ready instance in turn. It never retries a request, so every failure of an
@@ -104,11 +105,11 @@ func TestSIGTERMCompletesARequestInFlight(t *testing.T) {
 	server := startInstance(t, f.serverURL)
 	session := server.logIn(t)
 	stream := server.openEventStream(t, session.AccessToken)
-	writer := openConnection(t, f.writerURL)
+	writer := storetest.OpenConnection(t, f.writerURL)
 	execSQL(t, writer, "BEGIN; LOCK TABLE equipment")
 	responses := make(chan apiResponse, 1)
 	go func() { responses <- server.get("/sites/site", session.AccessToken) }()
-	f.waitForBlockedQuery(t)
+	f.database.WaitForBlockedQuery(t)
 
 	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
 	stream.waitForEnd(t)

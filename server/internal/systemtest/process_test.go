@@ -41,7 +41,7 @@ var buildBinary = sync.OnceValues(func() (string, error) {
 		return "", err
 	}
 	path := filepath.Join(binaryDirectory, "kilopost")
-	if output, err := exec.Command("go", "build", "-C", moduleDirectory, "-o", path, "./cmd/kilopost").CombinedOutput(); err != nil {
+	if output, err := exec.Command("go", "build", "-C", moduleDirectory, "-buildvcs=false", "-o", path, "./cmd/kilopost").CombinedOutput(); err != nil {
 		return "", fmt.Errorf("go build: %w\n%s", err, output)
 	}
 	return path, nil

@@ -18,7 +18,7 @@ func TestReadingsWrittenByPlainSQLAppearWithDerivedValues(t *testing.T) {
 	f := newFixture(t)
 	server := startInstance(t, f.serverURL)
 
-	execSQL(t, openConnection(t, f.writerURL), `
+	execSQL(t, storetest.OpenConnection(t, f.writerURL), `
 		INSERT INTO points (id, layer, name, road_no, province_code, lat, lng) VALUES
 			('counter', 'traffic', 'Counter', 'อย.4005', 'TH-14', 14.3, 100.5),
 			('station', 'air', 'Station', 'อย.4005', 'TH-14', 14.3, 100.5),
@@ -40,7 +40,7 @@ func TestTimeWithoutAnOffsetFromTheWriterRoleIsBangkokTime(t *testing.T) {
 	f := newFixture(t)
 	server := startInstance(t, f.serverURL)
 
-	execSQL(t, openConnection(t, f.writerURL), "UPDATE flood_readings SET read_at = '2025-03-10 05:30'")
+	execSQL(t, storetest.OpenConnection(t, f.writerURL), "UPDATE flood_readings SET read_at = '2025-03-10 05:30'")
 
 	readAt := decodeBody[contract.FloodDetail](t, server.get("/flood/gauge", "")).ReadAt
 	require.Equal(t, time.Date(2025, 3, 9, 22, 30, 0, 0, time.UTC), readAt)
@@ -54,7 +54,7 @@ func TestCameraOutageWrittenByPlainSQLReachesStaff(t *testing.T) {
 	stream := server.openEventStream(t, session.AccessToken)
 	require.Empty(t, decodeBody[[]contract.CameraAlert](t, server.get("/alerts", session.AccessToken)))
 
-	execSQL(t, openConnection(t, f.writerURL), "UPDATE cameras SET online = false")
+	execSQL(t, storetest.OpenConnection(t, f.writerURL), "UPDATE cameras SET online = false")
 
 	stream.waitForChange(t, contract.ChangeKindCameras)
 	alerts := decodeBody[[]contract.CameraAlert](t, server.get("/alerts", session.AccessToken))
@@ -65,7 +65,7 @@ func TestCameraOutageWrittenByPlainSQLReachesStaff(t *testing.T) {
 func TestServerRoleCanWriteNoTableButItsOwn(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	server := openConnection(t, f.serverURL)
+	server := storetest.OpenConnection(t, f.serverURL)
 	firstColumnsByTable := storetest.QueryValue[map[string]string](t, f.database, `
 		SELECT json_object_agg(tablename, attname)
 		FROM pg_tables JOIN pg_attribute ON attrelid = tablename::regclass AND attnum = 1

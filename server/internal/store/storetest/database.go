@@ -1,30 +1,38 @@
 // Package storetest gives each test its own PostgreSQL database.
 //
 // The server is the one that DATABASE_URL names, or the local one through its socket. A test fails when that server
-// is unreachable. Migrated databases are copied from a template, which is kept between runs.
+// is unreachable. Migrated databases are copied from a template, which is kept between runs. Anything else that a run
+// leaves behind, the next run drops.
 package storetest
 
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
-	"sync"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
 	"kilopost/internal/store"
-	"kilopost/migrations"
 )
 
-const maxPoolSize = 4
+const (
+	namePrefix        = "kilopost_gotest_"
+	emptyTemplateName = "template0"
+	createDatabaseSQL = "CREATE DATABASE %s TEMPLATE %s ENCODING 'UTF8'"
+	setupAdvice       = "start PostgreSQL, or set DATABASE_URL to a role that may create databases and roles"
+	maxPoolSize       = 4
+)
+
+// databaseSlots limits the databases of one process. go test runs as many tests at once as there are processors, which
+// on a large machine would exceed PostgreSQL's default of 100 connections. A test must hold one database at a time.
+var databaseSlots = make(chan struct{}, 3)
 
 // Database is a temporary database, dropped when its test ends.
 type Database struct {
@@ -36,15 +44,17 @@ type Database struct {
 // NewDatabase creates a database with every migration applied.
 func NewDatabase(t testing.TB) *Database {
 	t.Helper()
-	templateName, err := getTemplateName()
-	require.NoError(t, err, "start PostgreSQL, or set DATABASE_URL to a role that may create databases and roles")
+	templateName, err := prepareTemplate()
+	require.NoError(t, err, setupAdvice)
 	return createDatabase(t, templateName)
 }
 
 // NewEmptyDatabase creates a database without a schema.
 func NewEmptyDatabase(t testing.TB) *Database {
 	t.Helper()
-	return createDatabase(t, "template0")
+	_, err := prepareTemplate()
+	require.NoError(t, err, setupAdvice)
+	return createDatabase(t, emptyTemplateName)
 }
 
 // Exec runs SQL that must succeed. Without arguments, sql may hold several statements.
@@ -62,17 +72,40 @@ func QueryValue[T any](t testing.TB, database *Database, sql string, arguments .
 	return value
 }
 
-// NewName returns a unique name for a database or a role.
-func NewName() string {
-	return "kilopost_test_" + strings.ToLower(rand.Text()[:12])
+// WaitForBlockedQuery waits until a query in the database is waiting for a lock.
+func (d *Database) WaitForBlockedQuery(t testing.TB) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		var isBlocked bool
+		err := d.Pool.QueryRow(t.Context(), `SELECT EXISTS (
+			SELECT FROM pg_stat_activity WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0
+		)`).Scan(&isBlocked)
+		return err == nil && isBlocked
+	}, time.Minute, 20*time.Millisecond)
+}
+
+// OpenConnection returns a connection with PostgreSQL's defaults for its role, like the web system's.
+func OpenConnection(t testing.TB, databaseURL string) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = connection.Close(context.Background()) })
+	return connection
+}
+
+// generateName returns a unique name for a database or a role.
+func generateName() string {
+	return namePrefix + strings.ToLower(rand.Text()[:12])
 }
 
 func createDatabase(t testing.TB, templateName string) *Database {
 	t.Helper()
-	name := NewName()
+	databaseSlots <- struct{}{}
+	t.Cleanup(func() { <-databaseSlots })
+	name := generateName()
 	databaseURL, err := buildDatabaseURL(name)
 	require.NoError(t, err)
-	require.NoError(t, execOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s ENCODING 'UTF8'", name, templateName)))
+	require.NoError(t, execOnServer(fmt.Sprintf(createDatabaseSQL, name, templateName)))
 	t.Cleanup(func() {
 		require.NoError(t, execOnServer(fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", name)))
 	})
@@ -84,64 +117,6 @@ func createDatabase(t testing.TB, templateName string) *Database {
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return &Database{Name: name, URL: databaseURL, Pool: pool}
-}
-
-// getTemplateName creates the template for the current migrations, unless another test process already has.
-var getTemplateName = sync.OnceValues(func() (string, error) {
-	ctx := context.Background()
-	connection, err := connectToServer(ctx)
-	if err != nil {
-		return "", err
-	}
-	defer connection.Close(ctx)
-
-	name, err := buildTemplateName(connection.Config().User)
-	if err != nil {
-		return "", err
-	}
-	if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", name); err != nil {
-		return "", err
-	}
-	var exists bool
-	err = connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
-	if err != nil || exists {
-		return name, err
-	}
-	return name, createTemplate(name)
-})
-
-// createTemplate migrates under a temporary name, so that an interrupted run leaves no incomplete template.
-func createTemplate(name string) error {
-	temporaryName := NewName()
-	temporaryURL, err := buildDatabaseURL(temporaryName)
-	if err != nil {
-		return err
-	}
-	if err := execOnServer(fmt.Sprintf("CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'", temporaryName)); err != nil {
-		return err
-	}
-	if err := store.Migrate(temporaryURL); err != nil {
-		_ = execOnServer("DROP DATABASE " + temporaryName) // The migration error is the one to report.
-		return err
-	}
-	return execOnServer(fmt.Sprintf("ALTER DATABASE %s RENAME TO %s", temporaryName, name))
-}
-
-func buildTemplateName(owner string) (string, error) {
-	fileNames, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return "", err
-	}
-	hash := sha256.New()
-	hash.Write([]byte(owner))
-	for _, fileName := range fileNames {
-		content, err := migrations.Files.ReadFile(fileName)
-		if err != nil {
-			return "", err
-		}
-		hash.Write(content)
-	}
-	return fmt.Sprintf("kilopost_template_%x", hash.Sum(nil)[:6]), nil
 }
 
 func execOnServer(sql string) error {
@@ -164,6 +139,7 @@ func connectToServer(ctx context.Context) (*pgx.Conn, error) {
 	if err != nil {
 		return nil, err
 	}
+	config.ConnConfig.ConnectTimeout = 30 * time.Second
 	return pgx.ConnectConfig(ctx, config.ConnConfig)
 }
 

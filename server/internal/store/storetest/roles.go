@@ -28,7 +28,7 @@ const (
 // that connects to database as that role.
 func NewRoleURL(t testing.TB, database *Database, role Role) string {
 	t.Helper()
-	name, password := NewName(), rand.Text()
+	name, password := generateName(), rand.Text()
 	// A superuser may drop any role's privileges; another role needs to be a member.
 	database.Exec(t, strings.ReplaceAll(readRoleSQL(t, role), string(role), name)+
 		fmt.Sprintf("ALTER ROLE %[1]s PASSWORD '%[2]s'; GRANT %[1]s TO CURRENT_USER;", name, password))
