@@ -4,28 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
-import { EXPO_CLI_PATH, runCommand, type Environment } from '../stack/processes';
 import { TEST_LOGINS } from '../testLogins';
+import { exportBundles } from './exportBundles';
 import { RELEASE_SETTINGS } from './releaseSettings';
 
 const PLATFORMS = ['android', 'ios'];
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'kilopost-export-'));
-const outputDirectory = path.join(temporaryDirectory, 'output');
-
-function exportBundles(environment: Environment = {}): Promise<void> {
-  // The Hermes compiler has no build for Linux on Arm.
-  const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  return runCommand(
-    process.execPath,
-    [EXPO_CLI_PATH, 'export', ...platformFlags, ...bytecodeFlags, '--source-maps', '--output-dir', outputDirectory],
-    {
-      // Metro caches inlined settings under TMPDIR. A private cache keeps the invented ones out of a real build.
-      environment: { ...RELEASE_SETTINGS, TMPDIR: temporaryDirectory, ...environment },
-    },
-  );
-}
+let outputDirectory: string;
 
 function findBundlePath(platform: string): string {
   const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
@@ -37,7 +23,9 @@ function listModules(platform: string): string[] {
   return JSON.parse(readFileSync(`${findBundlePath(platform)}.map`, 'utf8')).sources;
 }
 
-before(() => exportBundles());
+before(async () => {
+  outputDirectory = await exportBundles(PLATFORMS, temporaryDirectory);
+});
 
 after(() => rmSync(temporaryDirectory, { recursive: true }));
 
@@ -72,12 +60,18 @@ for (const platform of PLATFORMS) {
 describe('a release export', () => {
   for (const name of ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY']) {
     it(`fails without ${name}`, () =>
-      assert.rejects(exportBundles({ [name]: undefined, NODE_ENV: undefined }), new RegExp(`needs ${name}`)));
+      assert.rejects(
+        exportBundles(PLATFORMS, temporaryDirectory, { [name]: undefined, NODE_ENV: undefined }),
+        new RegExp(`needs ${name}`),
+      ));
   }
 
   it('fails with an http: API address', () =>
     assert.rejects(
-      exportBundles({ EXPO_PUBLIC_API_URL: 'http://api.kilopost.example', NODE_ENV: undefined }),
+      exportBundles(PLATFORMS, temporaryDirectory, {
+        EXPO_PUBLIC_API_URL: 'http://api.kilopost.example',
+        NODE_ENV: undefined,
+      }),
       /must be an https: URL/,
     ));
 });

@@ -45,13 +45,13 @@ async function runTransaction<Result>(pool: Pool, run: (client: ClientBase) => P
   }
 }
 
-async function writeMeasurements(client: ClientBase, inventory: Inventory, period: Period): Promise<void> {
+/** Writes the readings and statistics of `period`. */
+export async function writeMeasurements(client: ClientBase, inventory: Inventory, period: Period): Promise<void> {
   for (const [layer, table] of Object.entries(READING_TABLES)) {
     const points = inventory.points.filter((point) => point.layer === layer);
     await upsertRows(client, table, points, (point) => createReadingRows(point, period));
   }
   await upsertRows(client, 'site_stats', inventory.sites, (site) => createSiteStatRows(site, period));
-  await saveProgress(client, { seededAtMs: period.seededAtMs, writtenUntilMs: period.toMs });
 }
 
 /**
@@ -74,8 +74,10 @@ export async function startSimulator({
       seededAtMs: nowMs,
       writtenUntilMs: -Infinity,
     };
-    if (hasMeasurements)
+    if (hasMeasurements) {
       await writeMeasurements(client, inventory, { seededAtMs, fromMs: writtenUntilMs, toMs: nowMs });
+      await saveProgress(client, { seededAtMs, writtenUntilMs: nowMs });
+    }
     const outages = new Map([...listOutages(inventory.sites, nowMs - startedAtMs), ...stormOutages]);
     await writeDevices(client, inventory.sites, {
       originMs: startedAtMs,

@@ -23,6 +23,7 @@ export interface ProcessOptions {
 }
 
 export interface RunningProcess {
+  pid: number;
   /** Resolves with the exit status, or with null when a signal ended the process. */
   exitStatus: Promise<number | null>;
   /** Sends SIGTERM at once, and SIGKILL if the process outlasts the timeout. */
@@ -48,6 +49,7 @@ export async function startProcess(
   await once(child, 'spawn').catch((error: Error) => {
     throw new SetupError(`Cannot run ${command} (${error.message}). Install it and add it to PATH.`);
   });
+  const pid = child.pid as number;
   for (const input of [child.stdout, child.stderr]) {
     if (input && onLine) createInterface({ input }).on('line', onLine);
   }
@@ -57,9 +59,9 @@ export async function startProcess(
   });
 
   function sendSignal(signal: NodeJS.Signals): void {
-    if (!runningProcesses.has(runningProcess) || child.pid === undefined) return;
+    if (!runningProcesses.has(runningProcess)) return;
     try {
-      process.kill(hasOwnProcessGroup ? -child.pid : child.pid, signal);
+      process.kill(hasOwnProcessGroup ? -pid : pid, signal);
     } catch (error) {
       // ESRCH means that the process has already ended.
       if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
@@ -73,7 +75,7 @@ export async function startProcess(
     clearTimeout(killTimer);
   }
 
-  const runningProcess = { exitStatus, stop };
+  const runningProcess = { pid, exitStatus, stop };
   runningProcesses.add(runningProcess);
   return runningProcess;
 }
