@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// staffCacheLifetime bounds the age of a list while change notifications are not arriving.
+	// staffCacheLifetime bounds the age of an entry while change notifications are not arriving.
 	staffCacheLifetime = 10 * time.Second
 
 	maxStaffResponseBytes = 16 << 20
