@@ -95,30 +95,30 @@ func Import(ctx context.Context, pool *pgxpool.Pool, source tabular.Source, opti
 	if err := options.Validate(); err != nil {
 		return Summary{}, err
 	}
-	current, err := newJob(ctx, source, options)
+	importJob, err := newJob(ctx, source, options)
 	if err != nil {
 		return Summary{}, err
 	}
-	defer func() { err = errors.Join(err, current.input.close()) }()
+	defer func() { err = errors.Join(err, importJob.input.close()) }()
 
-	current.transaction, err = pool.BeginTx(ctx, pgx.TxOptions{IsoLevel: pgx.ReadCommitted})
+	importJob.transaction, err = pool.BeginTx(ctx, pgx.TxOptions{IsoLevel: pgx.ReadCommitted})
 	if err != nil {
 		return Summary{}, fmt.Errorf("connect to the database: %w", err)
 	}
 	// After a commit this does nothing, and if it fails the connection closes, which also rolls back.
-	defer func() { _ = current.transaction.Rollback(ctx) }()
+	defer func() { _ = importJob.transaction.Rollback(ctx) }()
 
-	if err := current.run(ctx); err != nil {
+	if err := importJob.run(ctx); err != nil {
 		return Summary{}, err
 	}
 	if options.DryRun {
-		return current.summary, nil
+		return importJob.summary, nil
 	}
 	// Cancelling a commit would leave its outcome unknown.
-	if err := current.transaction.Commit(context.WithoutCancel(ctx)); err != nil {
+	if err := importJob.transaction.Commit(context.WithoutCancel(ctx)); err != nil {
 		return Summary{}, fmt.Errorf("commit the import: %w", err)
 	}
-	return current.summary, nil
+	return importJob.summary, nil
 }
 
 // job is the state of one import.
@@ -141,14 +141,14 @@ func newJob(ctx context.Context, source tabular.Source, options Options) (*job, 
 	if options.ReportProgress == nil {
 		options.ReportProgress = func(string) {}
 	}
-	current := &job{options: options, dataset: target}
+	importJob := &job{options: options, dataset: target}
 	options.ReportProgress("Opening the file")
 	if target.name == air4ThaiDatasetName {
-		current.input, err = openAir4Thai(source, &current.summary)
+		importJob.input, err = openAir4Thai(source, &importJob.summary)
 	} else {
-		current.input, err = openTable(ctx, source, target, options, &current.summary)
+		importJob.input, err = openTable(ctx, source, target, options, &importJob.summary)
 	}
-	return current, err
+	return importJob, err
 }
 
 func (j *job) run(ctx context.Context) error {

@@ -38,7 +38,7 @@ func openTable(ctx context.Context, source tabular.Source, target dataset, optio
 	}
 	summary.IgnoredHeaders = table.ListIgnoredHeaders()
 
-	// Only a file with day/month dates pays for the second pass.
+	// Only a file with day/month dates needs the second pass.
 	resolveOrder := sync.OnceValues(func() (cell.DateOrder, error) {
 		if options.DateOrder != cell.UnknownOrder {
 			return options.DateOrder, nil

@@ -41,7 +41,7 @@ func (e RowErrors) Error() string {
 	return strings.Join(lines, "\n")
 }
 
-func (e *RowErrors) add(line int, message string) {
+func (e *RowErrors) addError(line int, message string) {
 	index := slices.IndexFunc(e.Errors, func(other RowError) bool { return other.Line > line })
 	if index < 0 {
 		index = len(e.Errors)
@@ -54,7 +54,7 @@ func (e *RowErrors) add(line int, message string) {
 }
 
 func (j *job) addCellError(line int, target column, value, reason string) {
-	j.summary.RowErrors.add(line, fmt.Sprintf("%s, column %s, value %s: %s",
+	j.summary.RowErrors.addError(line, fmt.Sprintf("%s, column %s, value %s: %s",
 		j.formatLine(line), target.name, quoteValue(target, value), reason))
 }
 

@@ -43,6 +43,17 @@ func TestImportNamesLineColumnAndValue(t *testing.T) {
 	}
 }
 
+func TestInvalidVehicleTypeNamesItsHeader(t *testing.T) {
+	for header, expectedMessage := range map[string]string{
+		"type:":                           `header "type:" must not be blank`,
+		"type:a\x00b":                     `header "type:a\x00b" must not contain control characters`,
+		"type:" + strings.Repeat("a", 33): "must have at most 32 characters, got 33",
+	} {
+		_, err := newVehicleTypeColumns([]string{header})
+		require.ErrorContains(t, err, expectedMessage)
+	}
+}
+
 func TestImportAcceptsTimeWithinClockSkew(t *testing.T) {
 	t.Parallel()
 	database := newTestDatabase(t, "points")

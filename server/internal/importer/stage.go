@@ -78,7 +78,7 @@ func (j *job) readValidRow(ctx context.Context, state *parseContext) ([]any, err
 			return nil, nil
 		}
 		if rowError, isRowError := errors.AsType[*tabular.RowError](err); isRowError {
-			j.summary.RowErrors.add(rowError.Line, rowError.Error())
+			j.summary.RowErrors.addError(rowError.Line, rowError.Error())
 			j.summary.Invalid++
 			continue
 		}

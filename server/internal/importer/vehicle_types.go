@@ -3,7 +3,6 @@ package importer
 import (
 	"fmt"
 	"strings"
-	"unicode/utf8"
 )
 
 // The two limits keep by_type within the size that its constraint allows.
@@ -35,9 +34,12 @@ func newVehicleTypeColumns(names []string) ([]column, error) {
 	}
 	columns := make([]column, len(names))
 	for index, name := range names {
-		vehicleType := strings.TrimPrefix(name, vehicleTypePrefix)
-		if length := utf8.RuneCountInString(vehicleType); length == 0 || length > maxVehicleTypeLength {
-			return nil, fmt.Errorf("a vehicle type must have 1 to %d characters, got header %q", maxVehicleTypeLength, name)
+		vehicleType, err := parseBoundedText(strings.TrimPrefix(name, vehicleTypePrefix), maxVehicleTypeLength)
+		if err == nil && vehicleType == "" {
+			err = errBlankCell
+		}
+		if err != nil {
+			return nil, fmt.Errorf("the vehicle type of header %q %w", name, err)
 		}
 		if known, isKnown := findKeyword(knownVehicleTypes, vehicleType); isKnown {
 			vehicleType = known

@@ -18,6 +18,7 @@ var (
 	decimalCommaPattern  = regexp.MustCompile(`^[+-]?\d+,\d+$`)
 	ambiguousPattern     = regexp.MustCompile(`^[+-]?[1-9]\d{0,2},\d{3}$`)
 	kilometerPostPattern = regexp.MustCompile(`^(\d{1,4}) ?\+ ?(\d{3})$`)
+	kilometerUnitPattern = regexp.MustCompile(`^(?i:กม|km)\.? ?(?:ที่)?`)
 
 	errNotNumber = errors.New("must be a number such as 1250 or 12.5, without a unit")
 
@@ -56,7 +57,9 @@ func ParseDegrees(text string) (float64, error) {
 }
 
 // ParseKilometer reads a distance along a road, as kilometres plus metres (12+500) or as a decimal.
+// It may follow the abbreviation กม. or km.
 func ParseKilometer(text string) (float64, error) {
+	text = kilometerUnitPattern.ReplaceAllString(text, "")
 	if match := kilometerPostPattern.FindStringSubmatch(normalizeNumber(text)); match != nil {
 		return parsePlainNumber(match[1] + "." + match[2])
 	}

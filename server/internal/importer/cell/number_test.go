@@ -79,3 +79,11 @@ func TestParseKilometerRefusesAmbiguousMeters(t *testing.T) {
 		require.Error(t, err, text)
 	}
 }
+
+func TestParseKilometerIgnoresLeadingUnit(t *testing.T) {
+	for _, text := range []string{"กม.12+500", "กม.ที่ 12+500", "KM 12.5"} {
+		kilometer, err := ParseKilometer(text)
+		require.NoError(t, err, text)
+		require.Equal(t, 12.5, kilometer, text)
+	}
+}

@@ -40,7 +40,7 @@ func openCSV(source Source, layout Layout) (*Table, error) {
 		records := newCSVRecords(text, separator)
 		header, err := findHeader(records, layout)
 		if missing, isMissing := errors.AsType[*missingHeaderError](err); isMissing {
-			closest = closest.keepClosest(missing)
+			closest = closest.selectClosest(missing)
 			continue
 		}
 		// Under the wrong separator, correctly quoted fields are malformed too.

@@ -39,8 +39,8 @@ func (e *missingHeaderError) Error() string {
 		"(--column <column>=<header> maps a header with another name)", maxHeaderLine, strings.Join(e.missing, ", "))
 }
 
-// keepClosest returns whichever of e and candidate lacks fewer headers. e may be nil.
-func (e *missingHeaderError) keepClosest(candidate *missingHeaderError) *missingHeaderError {
+// selectClosest returns whichever of e and candidate lacks fewer headers. e may be nil.
+func (e *missingHeaderError) selectClosest(candidate *missingHeaderError) *missingHeaderError {
 	if e == nil || len(candidate.missing) < len(e.missing) {
 		return candidate
 	}
@@ -69,7 +69,7 @@ func findHeader(records recordReader, layout Layout) (header, error) {
 		if len(missing) == 0 {
 			return layout.buildHeader(line, fields)
 		}
-		closest = closest.keepClosest(&missingHeaderError{missing: missing})
+		closest = closest.selectClosest(&missingHeaderError{missing: missing})
 	}
 }
 

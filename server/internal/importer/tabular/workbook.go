@@ -62,7 +62,7 @@ func findDataSheet(workbook *excelize.File, layout Layout) (string, error) {
 		}
 		records, _, err := openSheet(workbook, sheet, layout)
 		if missing, isMissing := errors.AsType[*missingHeaderError](err); isMissing {
-			closest = closest.keepClosest(missing)
+			closest = closest.selectClosest(missing)
 			continue
 		}
 		if err != nil {
