@@ -67,7 +67,7 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	failure := findProblem(err)
 	if failure == nil {
 		failure = newProblem(http.StatusServiceUnavailable, contract.ProblemCodeUnavailable, "")
-		if !isClientGone(r) {
+		if !isRequestCanceled(r) {
 			s.logger.Error("request failed", "requestId", middleware.GetReqID(r.Context()), "error", err)
 		}
 	}

@@ -33,7 +33,7 @@ func (s *Server) observeRequests(router chi.Routes) func(http.Handler) http.Hand
 			// Find also names the route of a request that was rejected before routing.
 			route := cmp.Or(router.Find(chi.NewRouteContext(), r.Method, r.URL.EscapedPath()), unmatchedRoute)
 			status := cmp.Or(writer.Status(), http.StatusOK)
-			if status >= http.StatusInternalServerError && isClientGone(r) {
+			if status >= http.StatusInternalServerError && isRequestCanceled(r) {
 				status = statusClientClosedRequest
 			}
 			s.metrics.requestDurations.WithLabelValues(route, strconv.Itoa(status)).Observe(duration.Seconds())
@@ -61,6 +61,6 @@ func getRequestLogLevel(route string, status int) slog.Level {
 	}
 }
 
-func isClientGone(r *http.Request) bool {
+func isRequestCanceled(r *http.Request) bool {
 	return errors.Is(r.Context().Err(), context.Canceled)
 }
