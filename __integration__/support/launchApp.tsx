@@ -38,7 +38,6 @@ async function prepareStorage(device: DeviceDouble, { language = 'en', signedInA
     config: { apiUrl: API_URL, hotline: null, version: '' },
     device: { ...device, fetch },
     queryClient,
-    onSessionExpired: () => undefined,
   });
   services.preferenceStore.getState().setPreferences({ language });
   if (signedInAs) await services.sessionStore.getState().signIn('username', 'password');

@@ -1,16 +1,16 @@
 import { useLocales } from 'expo-localization';
-import type { i18n as I18n } from 'i18next';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ToastHost } from '../components/ui';
 import { ProvinceDirectoryContext, useProvinceDirectoryQuery } from '../hooks/useOverview';
 import { usePreferenceStore } from '../hooks/useStores';
-import type { Language } from '../i18n';
+import { createI18n, type Language } from '../i18n';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ThemeProvider, type ColorScheme } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
 import { useDeviceEvents } from './useDeviceEvents';
+import { useSessionEndedToast } from './useSessionEndedToast';
 
 function usePreferredLanguage(): Language {
   const preference = usePreferenceStore((state) => state.language);
@@ -26,15 +26,13 @@ function usePreferredScheme(): ColorScheme {
 }
 
 /** The part of the app that depends on the loaded services. */
-export function AppShell({ i18n }: { i18n: I18n }): ReactElement {
+export function AppShell(): ReactElement {
   const language = usePreferredLanguage();
   const scheme = usePreferredScheme();
   const provinces = useProvinceDirectoryQuery();
+  const i18n = useMemo(() => createI18n(language), [language]);
   useDeviceEvents();
-
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [i18n, language]);
+  useSessionEndedToast(i18n.t);
 
   return (
     <I18nextProvider i18n={i18n}>

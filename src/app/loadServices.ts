@@ -15,16 +15,10 @@ interface LoadServicesOptions {
   config: AppConfig;
   device: DeviceAdapters;
   queryClient: QueryClient;
-  onSessionExpired(): void;
 }
 
 /** Wires the services together and restores everything stored on the device. It sends no request. */
-export async function loadServices({
-  config,
-  device,
-  queryClient,
-  onSessionExpired,
-}: LoadServicesOptions): Promise<Services> {
+export async function loadServices({ config, device, queryClient }: LoadServicesOptions): Promise<Services> {
   const { storage } = device;
   const cache = createDeviceCache(storage, queryClient);
   const tokenStorage = createTokenStorage(device.secureStorage);
@@ -36,10 +30,7 @@ export async function loadServices({
     tokenStorage,
     onServerTime: clockStore.getState().synchronizeClock,
     onSessionRefreshed: (user) => sessionStore.getState().updateUser(user),
-    onSessionExpired() {
-      void sessionStore.getState().clearSession();
-      onSessionExpired();
-    },
+    onSessionExpired: () => sessionStore.getState().expireSession(),
   });
 
   const [preferenceStore, pinStore] = await Promise.all([

@@ -14,11 +14,14 @@ export interface SessionState {
   user: StaffUser | null;
   /** Hides the staff tabs and keeps the session. */
   isPublicView: boolean;
+  /** True from the server's rejection of the session until the next sign-in. */
+  hasExpired: boolean;
   signIn(username: string, password: string): Promise<SignInResult>;
   /** Ends the session on the phone, and on the server when it is reachable. */
   signOut(): Promise<void>;
   /** Ends the session on the phone and removes all staff data. */
   clearSession(): Promise<void>;
+  expireSession(): void;
   setPublicView(isPublicView: boolean): void;
   /** Has no effect without a session. */
   updateUser(changes: Partial<StaffUser>): void;
@@ -50,6 +53,7 @@ export async function loadSessionStore(options: SessionStoreOptions): Promise<St
       (set, get) => ({
         user: null,
         isPublicView: false,
+        hasExpired: false,
         async signIn(username, password) {
           let session: Session;
           try {
@@ -59,7 +63,7 @@ export async function loadSessionStore(options: SessionStoreOptions): Promise<St
           }
           await removeStaffData();
           await tokenStorage.setTokens(session);
-          set({ user: session.user, isPublicView: false });
+          set({ user: session.user, isPublicView: false, hasExpired: false });
           return 'signedIn';
         },
         async signOut() {
@@ -70,6 +74,10 @@ export async function loadSessionStore(options: SessionStoreOptions): Promise<St
         async clearSession() {
           set({ user: null, isPublicView: false });
           await Promise.all([tokenStorage.setTokens(null), removeStaffData()]);
+        },
+        expireSession() {
+          void get().clearSession();
+          set({ hasExpired: true });
         },
         setPublicView: (isPublicView) => set({ isPublicView }),
         updateUser(changes) {
