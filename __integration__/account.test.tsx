@@ -23,7 +23,7 @@ async function submitCredentials(username = 'somchai', password = 'secret') {
 
 async function setPublicView(isOn: boolean) {
   await pressByRole('button', 'Settings');
-  fireEvent(await screen.findByRole('switch', { name: 'Public view' }), 'valueChange', isOn);
+  fireEvent(await screen.findByLabelText('Public view'), 'valueChange', isOn);
   await pressByRole('button', 'Back');
 }
 

@@ -27,7 +27,6 @@ async function openInstallationMap(sites: Site[]) {
   await pressByRole('tab', 'Map');
   await screen.findByTestId('map');
   return {
-    map: device.map,
     listSitesInView: () => sites.filter((site) => isInRegion(site, device.map.getRegion())),
   };
 }
@@ -66,9 +65,10 @@ describe('Installation Map', () => {
   });
 
   it('filters by system type', async () => {
-    const { map } = await openInstallationMap([BANG_BAN, PHAK_HAI]);
+    await openInstallationMap([BANG_BAN, PHAK_HAI]);
     await pressByRole('radio', 'Street lighting');
-    expect(map.getMarkers().map(({ label }) => label)).toEqual(['Phak Hai · Street lighting · Online']);
+    expect(screen.getByRole('button', { name: 'Phak Hai · Street lighting · Online' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Bang Ban bridge/ })).toBeNull();
   });
 
   it('opens Site Detail from the card of a site', async () => {

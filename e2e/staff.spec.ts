@@ -30,7 +30,7 @@ test('Acceptance check 8: Staff area filter', async ({ page, signIn, database })
   await signIn('area1');
 
   await expect(page.getByRole('heading', { name: '1 device not working' })).toBeVisible();
-  await expect(page.getByText('Bang Ban bridge', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Bang Ban bridge.*Offline/ })).toBeVisible();
   await expect(page.getByText('Mae Rim junction')).toHaveCount(0);
 });
 

@@ -18,7 +18,7 @@ export function SignInHeader({ onBack }: { onBack: () => void }): ReactElement {
       action={<IconButton icon="close" color="onHeader" label={t('common.close')} onPress={onBack} />}
     >
       <View style={styles.content}>
-        <Image source={LOGO_IMAGE} alt="" accessible={false} style={styles.logo} />
+        <Image source={LOGO_IMAGE} accessibilityLabel={t('common.appName')} style={styles.logo} />
         <Typography variant="headline" color="onHeader" role="heading" align="center">
           {t('account.signInTitle')}
         </Typography>

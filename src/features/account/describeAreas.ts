@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-const MAX_LISTED_AREA_COUNT = 4;
+const MAX_LISTED_AREA_COUNT = 3;
 
 /** "Area A1", "Areas A1, A2" or "18 areas". */
 export function describeAreas(areaCodes: readonly string[], t: TFunction): string {

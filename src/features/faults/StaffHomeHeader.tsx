@@ -51,10 +51,12 @@ function DeviceFigures({ home }: { home: StaffHome | undefined }): ReactElement 
   const { t } = useDisplayContext();
   return (
     <View style={styles.figures}>
-      <HeaderStat
-        label={t('staff.deviceStatus.online')}
-        value={home ? formatOnlineShare(home.deviceCounts.online, home.faultyDevices.length) : UNKNOWN_FIGURE}
-      />
+      <View style={styles.wideFigure}>
+        <HeaderStat
+          label={t('staff.deviceStatus.online')}
+          value={home ? formatOnlineShare(home.deviceCounts.online, home.faultyDevices.length) : UNKNOWN_FIGURE}
+        />
+      </View>
       {(['offline', 'fault'] as const).map((status) => (
         <HeaderStat
           key={status}
@@ -68,4 +70,8 @@ function DeviceFigures({ home }: { home: StaffHome | undefined }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: spacing.sm },
+  // A percentage needs more width than a count on a narrow phone.
+  wideFigure: { flex: 1.5, flexDirection: 'row' },
+});
