@@ -75,7 +75,7 @@ export function CameraWallScreen(): ReactElement {
     <ScreenContainer>
       <TitleBar
         title={t('common.tabs.cameras')}
-        subtitle={matches.data?.length ? summarizeCameras(matches.data, t) : undefined}
+        subtitle={matches.data?.length ? summarizeCameras(matches.data, t) : t('cameras.wall.subtitle')}
       >
         <WallSizeControl />
       </TitleBar>

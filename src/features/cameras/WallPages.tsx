@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, SkeletonGroup, Typography } from '../../components/ui';
+import { IconButton, SkeletonGroup, SkeletonLoader, Typography } from '../../components/ui';
 import type { Camera } from '../../services/api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { getPageRange } from './cameraList';
@@ -75,6 +75,9 @@ export function WallSkeleton({ wallSize }: { wallSize: WallSize }): ReactElement
   const skeletonStyles = useSkeletonStyles();
   return (
     <SkeletonGroup>
+      <View style={skeletonStyles.pager}>
+        <SkeletonLoader width={80} height={14} />
+      </View>
       <TileGrid columnCount={COLUMN_COUNTS[wallSize]}>
         {Array.from({ length: wallSize }, (_, index) => (
           <View key={index} style={skeletonStyles.tile}>
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
 });
 
 const useSkeletonStyles = createThemedStyles(({ colors }) => ({
+  pager: { justifyContent: 'center', height: 44 },
   tile: {
     overflow: 'hidden',
     paddingBottom: 48,

@@ -55,14 +55,15 @@ export function describeTile(camera: Camera, state: TileState, { t, language, no
   const label = state === 'noConnection' ? t('common.noConnection') : t(`cameras.state.${state}`);
   const hasStill = STATES_WITH_STILL.includes(state) && camera.lastImageUrl !== null && !isMediaExpired(camera, now);
   // With no-break spaces, a narrow tile wraps before the time and not inside it.
-  const formatTime = (instant: string): string => formatTimestamp(instant, now, language).replace(/ /g, '\u00A0');
+  const formatUnbrokenTimestamp = (instant: string): string =>
+    formatTimestamp(instant, now, language).replace(/ /g, '\u00A0');
 
   if (hasStill) {
-    const time = camera.lastImageAt && formatTime(camera.lastImageAt);
+    const time = camera.lastImageAt && formatUnbrokenTimestamp(camera.lastImageAt);
     return { label, detail: time ? t('cameras.lastImage', { time }) : t('cameras.lastImageUndated'), time, hasStill };
   }
   if (state === 'offline' && camera.offlineSince) {
-    const time = formatTime(camera.offlineSince);
+    const time = formatUnbrokenTimestamp(camera.offlineSince);
     return { label, detail: t('cameras.offlineSince', { time }), time, hasStill };
   }
   return { label, detail: null, time: null, hasStill };

@@ -11,6 +11,7 @@ export const cameras = {
   offlineSince: 'Since {{time}}',
   position: '{{index, number}} of {{total, number}}',
   wall: {
+    subtitle: 'Live video in your area',
     search: 'Road number or name',
     size: 'Cameras per page',
     onlineCount: '{{online, number}} of {{total, number}} online',

@@ -13,6 +13,7 @@ export const cameras: typeof english = {
   offlineSince: 'ตั้งแต่ {{time}}',
   position: '{{index, number}} จาก {{total, number}}',
   wall: {
+    subtitle: 'ภาพสดในพื้นที่ของคุณ',
     search: 'หมายเลขหรือชื่อถนน',
     size: 'จำนวนกล้องต่อหน้า',
     onlineCount: 'ออนไลน์ {{online, number}} จาก {{total, number}}',

@@ -13,7 +13,7 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
 function renderWebView() {
   const handlers = { onMessage: jest.fn(), onProcessExit: jest.fn() };
   render(<PhoneWebView html="<p>page</p>" {...handlers} />);
-  const nativeView = screen.UNSAFE_root.find((node) => (node.type as string) === 'RNCWebView');
+  const nativeView = screen.UNSAFE_root.find((node: { type: unknown }) => node.type === 'RNCWebView');
   return { nativeView, ...handlers };
 }
 
