@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test, type RecordedRequest } from './support/fixtures';
 
 const POSITION = { latitude: 14.372_91, longitude: 100.487_63 };
-const VERDICT = /^อย\.4005 impassable, \d+(\.\d)? km away$/;
+const VERDICT = /^อย\.4005 impassable, \d+(\.\d)?\skm away$/;
 
 /** Lists the requests, to any host, that name a coordinate or hold a number like one in Thailand. */
 function listRequestsWithCoordinates(requests: RecordedRequest[]) {
@@ -13,7 +13,7 @@ function listRequestsWithCoordinates(requests: RecordedRequest[]) {
 }
 
 async function listDistancesKm(page: Page) {
-  const labels = await page.getByText(/^[\d.]+ k?m [NESW]{1,2}$/).allTextContents();
+  const labels = await page.getByText(/^[\d.]+\sk?m [NESW]{1,2}$/).allTextContents();
   return labels.map((label) => parseFloat(label) / (label.includes('km') ? 1 : 1000));
 }
 

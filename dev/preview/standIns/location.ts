@@ -39,7 +39,7 @@ function getPosition(): Promise<PositionResult> {
           },
         }),
       (error) => resolve({ status: error.code === error.TIMEOUT ? 'unavailable' : 'servicesOff' }),
-      { timeout: POSITION_TIMEOUT_MS, maximumAge: Infinity },
+      { timeout: POSITION_TIMEOUT_MS },
     );
   });
 }

@@ -8,7 +8,7 @@ import { useDevice } from '../../hooks/useServices';
 import type { Coordinates } from '../../lib/geo';
 import { THAILAND_REGION, type MapRegion } from '../../lib/region';
 import { FLOATING_SHADOW, radii, spacing } from '../../theme';
-import { clusterItems, countVisibleIcons, getWorstIcon, type Cluster } from './clusterItems';
+import { clusterItems, countVisibleIcons, excludeItem, getWorstIcon, type Cluster } from './clusterItems';
 import { CoLocatedSheet } from './CoLocatedSheet';
 import { createMarkers } from './createMarkers';
 import { MapButton } from './MapButton';
@@ -56,7 +56,8 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
     () => (selectedId === null ? undefined : items.find((item) => item.id === selectedId)),
     [items, selectedId],
   );
-  const markers = createMarkers(clusters, { selectedItem, getItemLabel, getClusterLabel });
+  const unselectedClusters = selectedItem ? excludeItem(clusters, selectedItem, camera.viewport) : clusters;
+  const markers = createMarkers(unselectedClusters, { selectedItem, getItemLabel, getClusterLabel });
   const closeCard = (): void => onSelect(null);
   useAndroidBack(selectedItem !== undefined, closeCard);
 

@@ -114,6 +114,19 @@ export function clusterItems<T extends MapItem>(items: readonly T[], viewport: V
   return mergeOverlapping(groupByCell(items, createGrid(viewport)), MIN_CLUSTER_SPACING_PX * viewport.degreesPerPixel);
 }
 
+/** Returns `clusters` with the one that holds `item` regrouped without it. */
+export function excludeItem<T extends MapItem>(
+  clusters: readonly Cluster<T>[],
+  item: T,
+  viewport: Viewport,
+): Cluster<T>[] {
+  return clusters.flatMap((cluster) => {
+    if (!cluster.items.includes(item)) return cluster;
+    const otherItems = cluster.items.filter((member) => member !== item);
+    return clusterItems(otherItems, viewport);
+  });
+}
+
 export function getWorstIcon(cluster: Cluster<MapItem>): MarkerIcon {
   return MARKER_ICONS[cluster.iconCounts.findIndex((count) => count > 0)] ?? 'unknown';
 }

@@ -38,7 +38,7 @@ function createImageMarker<T extends MapItem>(
   };
 }
 
-/** Returns one marker per cluster, and a larger one on top for the selected item. */
+/** Returns one marker per cluster, and a larger one on top for the selected item, which no cluster may hold. */
 export function createMarkers<T extends MapItem>(
   clusters: readonly Cluster<T>[],
   { selectedItem, getItemLabel, getClusterLabel }: MarkerOptions<T>,
@@ -48,7 +48,7 @@ export function createMarkers<T extends MapItem>(
     const { items, pointCount, lat, lng } = cluster;
     const onlyItem = items.length === 1 ? items[0] : undefined;
     if (onlyItem && onlyItem.pointCount === undefined) {
-      if (onlyItem !== selectedItem) markers.push(createImageMarker(onlyItem, 'regular', getItemLabel));
+      markers.push(createImageMarker(onlyItem, 'regular', getItemLabel));
       continue;
     }
     const icon = getWorstIcon(cluster);

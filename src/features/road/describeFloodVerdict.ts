@@ -18,7 +18,6 @@ export interface VerdictDisplay {
 
 /** A verdict is read in a few seconds, and the list below it has the rest. */
 const MAX_LISTED_CONDITIONS = 2;
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Counts the worst conditions: "1 on watch · 2 without recent data". */
 function formatCounts(counts: FloodCounts, t: TFunction): string {
@@ -32,7 +31,7 @@ function formatCounts(counts: FloodCounts, t: TFunction): string {
 /** "km 12+500", or the point's name where it has no kilometre. */
 export function formatHazardLocation(point: Point, { t, language }: DisplayContext): string {
   if (point.kilometer === null) return getLocalizedName(point, language);
-  return t('common.kilometer', { post: formatKilometerPost(point.kilometer) }).replace(' ', NO_BREAK_SPACE);
+  return t('common.kilometer', { post: formatKilometerPost(point.kilometer) });
 }
 
 function describeHazard(

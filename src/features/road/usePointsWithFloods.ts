@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { usePointLists, useStoredFloods, type PointFilter } from '../../hooks/usePoints';
@@ -14,6 +15,15 @@ export interface PointsWithFloods extends PartialPoints {
   hasAllFloods: boolean;
 }
 
+/** A flood point that is equal in both lists keeps its identity from `points`, so that its row does not render again. */
+function replaceFloods(points: Point[], floods: Point[]): Point[] {
+  const pointsById = new Map(points.map((point) => [point.id, point]));
+  return [
+    ...floods.map((flood) => replaceEqualDeep(pointsById.get(flood.id), flood)),
+    ...points.filter((point) => point.layer !== 'flood'),
+  ];
+}
+
 /**
  * Requests the points of `filters`, and takes the flood points from the stored national layer instead while that is
  * newer or the requests are incomplete. `isIncluded` selects the stored points that `filters` would return, and must
@@ -25,11 +35,10 @@ export function usePointsWithFloods(filters: PointFilter[], isIncluded: (point: 
   const areListsCurrent = lists.isComplete && (lists.fetchedAt ?? 0) >= (storedFloods.fetchedAt ?? 0);
   const floods = filters.length === 0 || areListsCurrent ? undefined : storedFloods.data;
 
-  const data = useMemo(() => {
-    if (!floods) return lists.data;
-    const otherPoints = (lists.data ?? []).filter((point) => point.layer !== 'flood');
-    return [...floods.filter(isIncluded), ...otherPoints];
-  }, [floods, lists.data, isIncluded]);
+  const data = useMemo(
+    () => (floods ? replaceFloods(lists.data ?? [], floods.filter(isIncluded)) : lists.data),
+    [floods, lists.data, isIncluded],
+  );
 
   if (!floods) return { ...lists, hasAllFloods: lists.isComplete };
   const fetchTimes = [lists.fetchedAt, storedFloods.fetchedAt].filter((fetchedAt) => fetchedAt !== null);

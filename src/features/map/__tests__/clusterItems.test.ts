@@ -5,6 +5,7 @@ import { SEVERITY_RANK, type Severity } from '../../../lib/severity';
 import {
   clusterItems,
   countVisibleIcons,
+  excludeItem,
   getViewport,
   getWorstIcon,
   MAX_CLUSTER_COUNT,
@@ -143,6 +144,16 @@ describe('clusterItems', () => {
 
   it('rejects a viewport without a scale', () => {
     expect(() => clusterItems([], { ...NATIONAL_VIEWPORT, degreesPerPixel: 0 })).toThrow('positive scale');
+  });
+});
+
+describe('excludeItem', () => {
+  it('leaves the other members of its cluster', () => {
+    const selected = createItem('selected', { severity: 'critical' });
+    const neighbor = createItem('neighbor', { lat: 14.01 });
+    const clusters = clusterItems([selected, neighbor], NATIONAL_VIEWPORT);
+
+    expect(excludeItem(clusters, selected, NATIONAL_VIEWPORT)).toEqual(clusterItems([neighbor], NATIONAL_VIEWPORT));
   });
 });
 
