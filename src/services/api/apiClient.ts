@@ -3,7 +3,7 @@ import type { FetchFunction } from '../device';
 import { ApiError } from './ApiError';
 import { createAuthorizedFetch, type SessionListeners } from './authorizedFetch';
 import type { paths } from './schema';
-import { sendRequest, type HttpClient, type RequestFunction } from './sendRequest';
+import { REQUEST_TIMEOUT_MS, sendRequest, type HttpClient, type RequestFunction } from './sendRequest';
 import type { TokenStorage } from './tokenStorage';
 import type { LoginRequest, Session } from './types';
 
@@ -36,7 +36,7 @@ interface ApiClientOptions extends SessionListeners {
   baseUrl: string;
   fetch: FetchFunction;
   tokenStorage: TokenStorage;
-  /** Receives the server's current time, in epoch milliseconds, from each successful response. */
+  /** Receives the server's current time, in epoch milliseconds, from each prompt, successful response. */
   onServerTime(serverTime: number): void;
 }
 
@@ -51,12 +51,15 @@ export function createApiClient({ baseUrl, fetch, onServerTime, ...sessionOption
     { cachedPayload, ...options }: FetchOptions<Value> = {},
   ): Promise<Payload<Value>> {
     const headers = cachedPayload?.etag ? { 'If-None-Match': cachedPayload.etag } : undefined;
+    const sentAt = Date.now();
     const { data, response } = await sendRequest(client, request, { ...options, headers });
     const value = response.status === 304 ? cachedPayload?.value : data;
     if (value === undefined) throw new ApiError('unavailable', response.status);
 
     const responseDate = Date.parse(response.headers.get('Date') ?? '');
-    if (responseDate) onServerTime(responseDate + (Number(response.headers.get('Age')) || 0) * 1000);
+    // After a long download, or a suspension of the app during one, the Date header is no longer the current time.
+    const isDateCurrent = Date.now() - sentAt <= REQUEST_TIMEOUT_MS;
+    if (responseDate && isDateCurrent) onServerTime(responseDate + (Number(response.headers.get('Age')) || 0) * 1000);
     const etag = response.headers.get('ETag');
     return { value, etag, fetchedAt: responseDate || Date.now() };
   }

@@ -25,6 +25,10 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new ApiError('timeout'))));
+}
+
 /** Runs `request` under a timeout that includes the body. Throws ApiError unless the status is 2xx or 304. */
 export async function sendRequest<Value>(
   client: HttpClient,
@@ -38,11 +42,13 @@ export async function sendRequest<Value>(
 
   let result: HttpResult<Value>;
   try {
-    result = await request(client, { signal: controller.signal, headers });
+    // A request can outlast its signal: it may be waiting for a shared token refresh.
+    result = await Promise.race([
+      rejectOnAbort(controller.signal),
+      request(client, { signal: controller.signal, headers }),
+    ]);
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    // The name of an abort error differs between platforms, so the signal decides.
-    throw new ApiError(controller.signal.aborted ? 'timeout' : 'network');
+    throw error instanceof ApiError ? error : new ApiError('network');
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);

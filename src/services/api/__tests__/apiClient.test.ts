@@ -7,6 +7,7 @@ import {
   neverRespond,
   refuseConnection,
 } from '../../../../__integration__/support/serverDouble';
+import { HOUR_MS } from '../../../lib/time';
 import { createApiClient } from '../apiClient';
 import { REQUEST_TIMEOUT_MS } from '../sendRequest';
 import { createTokenStorage } from '../tokenStorage';
@@ -71,6 +72,21 @@ describe('public requests', () => {
     await apiClient.fetchPublic(requestOverview);
 
     expect(onServerTime).toHaveBeenCalledWith(Date.parse('2027-01-10T10:00:20Z'));
+  });
+
+  it('report no server time when the app was suspended before it read the response', async () => {
+    jest.useFakeTimers();
+    const { apiClient, onServerTime } = await createSignedInClient({
+      '/overview'() {
+        const headers = { Date: new Date().toUTCString() };
+        jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+        return Response.json([], { headers });
+      },
+    });
+
+    await apiClient.fetchPublic(requestOverview);
+
+    expect(onServerTime).not.toHaveBeenCalled();
   });
 
   it('time out at 10 seconds', async () => {
@@ -163,4 +179,18 @@ describe('staff requests', () => {
 
     expect(await tokenStorage.loadTokens()).toBeNull();
   });
+});
+
+it('times out a staff request at 10 seconds, its token refresh included', async () => {
+  jest.useFakeTimers();
+  const { apiClient } = await createSignedInClient({
+    '/systems': () => new Promise((resolve) => setTimeout(() => resolve(createProblem(401, 'unauthorized')()), 9000)),
+    '/auth/refresh': neverRespond,
+  });
+  const onFailure = jest.fn();
+
+  apiClient.fetchStaff(requestSystems).catch(onFailure);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
 });
