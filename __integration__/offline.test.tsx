@@ -93,6 +93,37 @@ describe('a cold start without a network', () => {
   });
 });
 
+describe('a point that floods after it was cached as normal', () => {
+  const roadUrl = () => `kilopost://roads/${encodeURIComponent(point.roadNo)}`;
+
+  async function launchBeforeFlood() {
+    const dryPoint = createFloodPoint({}, { level: 'normal', passable: true, waterCm: 0 });
+    const app = await launchApp({ routes: createPointRoutes([dryPoint]), pins: [dryPoint] });
+    await advanceTime(1000);
+    app.server.setRoutes(createPointRoutes([point]));
+    return app;
+  }
+
+  it("shows on its road offline, when only the pins' request has seen the flood", async () => {
+    const app = await launchBeforeFlood();
+    await advanceTime(REFRESH_INTERVAL_MS);
+
+    await restartOffline(app, roadUrl());
+
+    expect(await screen.findByText('Impassable at km 12+500')).toBeOnTheScreen();
+  });
+
+  it('shows on its pin offline, when only the national layer has seen the flood', async () => {
+    const app = await launchBeforeFlood();
+    fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
+    await advanceTime(5 * MINUTE_MS);
+
+    await restartOffline(app);
+
+    expect(await screen.findByText(PINNED_VALUE)).toBeOnTheScreen();
+  });
+});
+
 describe('a failing server', () => {
   it.each([
     ['is slow', neverRespond, 'Slow connection.'],
@@ -116,6 +147,17 @@ describe('a failing server', () => {
     await advanceTime(RETRY_INTERVAL_MS + 1000);
 
     expect(screen.queryByText(/Can’t reach the server/)).not.toBeOnTheScreen();
+  });
+
+  it('that needs 20 seconds for the national layer still updates an open flood map', async () => {
+    const app = await launchApp();
+    await advanceTime(REFRESH_INTERVAL_MS);
+    app.server.setRoutes({ '/points': () => new Promise((resolve) => setTimeout(resolve, 20_000, [point])) });
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getByRole('button', { name: 'Bang Ban bridge, Impassable' })).toBeOnTheScreen();
   });
 
   it('does not delay Home, which draws from storage before any response', async () => {

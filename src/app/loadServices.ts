@@ -20,7 +20,9 @@ interface LoadServicesOptions {
 /** Wires the services together and restores everything stored on the device. It sends no request. */
 export async function loadServices({ config, device, queryClient }: LoadServicesOptions): Promise<Services> {
   const { storage } = device;
-  const cache = createDeviceCache(storage, queryClient);
+  const cache = createDeviceCache(storage, queryClient, ({ points, fetchedAt }) =>
+    pinStore.getState().updateOlderPins(points, fetchedAt),
+  );
   const tokenStorage = createTokenStorage(device.secureStorage);
   const clockStore = await loadClockStore(storage);
 

@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Payload } from '../services/api/apiClient';
 import type { Point } from '../services/api/types';
 import { findCachedPoint } from '../services/cache/cachedData';
 import { queryKeys } from '../services/cache/queryKeys';
-import { isDefinitiveFailure, useResource, type Resource } from './useResource';
+import { createPublicQuery, isDefinitiveFailure, useResource, type Resource } from './useResource';
 import { useServices } from './useServices';
 
 /** Starts from the most recent copy of the point in a pin or any cached response. A null id disables the request. */
@@ -17,17 +16,11 @@ export function usePoint(optionalPointId: string | null): Resource<Point> {
     [queryClient, pinStore, pointId],
   );
 
-  const resource = useResource<Point>({
-    queryKey: queryKeys.point(pointId),
+  const resource = useResource({
+    ...createPublicQuery(apiClient, queryKeys.point(pointId), (client, init) =>
+      client.GET('/points/{id}', { ...init, params: { path: { id: pointId } } }),
+    ),
     enabled: optionalPointId !== null,
-    async queryFn({ queryKey, signal }) {
-      const payload = await apiClient.fetchPublic(
-        (client, init) => client.GET('/points/{id}', { ...init, params: { path: { id: pointId } } }),
-        { signal, cachedPayload: queryClient.getQueryData<Payload<Point>>(queryKey) },
-      );
-      pinStore.getState().updatePins([pointId], [payload.value], payload.fetchedAt);
-      return payload;
-    },
   });
 
   if (!cachedCopy || cachedCopy.fetchedAt <= (resource.fetchedAt ?? -1) || isDefinitiveFailure(resource.failure)) {

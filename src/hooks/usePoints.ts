@@ -27,8 +27,29 @@ function createListRequest({ layers, province, roadNo, tile }: PointFilter): Req
   return (client, init) => client.GET('/points', { ...init, params: { query } });
 }
 
+/**
+ * The national flood layer for a screen that shows it. That screen's retries postpone the background download, so
+ * they take over its long timeout.
+ */
+function createNationalFloodQuery(apiClient: ApiClient): PayloadQuery<Point[]> {
+  return {
+    queryKey: NATIONAL_FLOOD_KEY,
+    queryFn({ client, signal }) {
+      const state = client.getQueryState<Payload<Point[]>>(NATIONAL_FLOOD_KEY);
+      const isRetry = state !== undefined && state.errorUpdatedAt > state.dataUpdatedAt;
+      return apiClient.fetchPublic(createListRequest(NATIONAL_FLOOD_FILTER), {
+        signal,
+        cachedPayload: state?.data,
+        timeoutMs: isRetry ? FLOOD_SYNC_TIMEOUT_MS : undefined,
+      });
+    },
+  };
+}
+
 function createListQuery(apiClient: ApiClient, filter: PointFilter): PayloadQuery<Point[]> {
-  return createPublicQuery(apiClient, queryKeys.pointList(filter), createListRequest(filter));
+  const queryKey = queryKeys.pointList(filter);
+  if (isSameKey(queryKey, NATIONAL_FLOOD_KEY)) return createNationalFloodQuery(apiClient);
+  return createPublicQuery(apiClient, queryKey, createListRequest(filter));
 }
 
 async function waitForOtherQueries(queryClient: QueryClient): Promise<void> {
@@ -53,11 +74,6 @@ function createFloodSyncQuery(apiClient: ApiClient): PayloadQuery<Point[]> {
       });
     },
   };
-}
-
-/** A null filter disables the request. */
-export function usePoints(filter: PointFilter | null): Resource<Point[]> {
-  return useResource({ ...createListQuery(useApiClient(), filter ?? {}), enabled: filter !== null });
 }
 
 /** The national flood layer, complete or undefined. `useFloodSync` keeps it current. */

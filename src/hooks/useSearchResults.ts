@@ -24,8 +24,8 @@ interface CachedCatalog {
 function readCachedCatalog(queryClient: QueryClient, pins: Pin[], provinces: ProvinceDirectory): CachedCatalog {
   const points: Point[] = [];
   const fetchTimes = new Map<string, number>();
-  for (const { value, fetchedAt } of listCachedPointLists(queryClient, pins)) {
-    for (const point of value) {
+  for (const { points: cachedPoints, fetchedAt } of listCachedPointLists(queryClient, pins)) {
+    for (const point of cachedPoints) {
       if (fetchTimes.has(point.id)) continue;
       fetchTimes.set(point.id, fetchedAt);
       points.push(point);

@@ -34,6 +34,8 @@ export interface PinState {
   clearPins(): Promise<boolean>;
   /** Records that a request for `requestedIds` returned `points`. */
   updatePins(requestedIds: string[], points: Point[], fetchedAt: number): void;
+  /** Updates the pins that `points` holds a newer copy of. */
+  updateOlderPins(points: Point[], fetchedAt: number): void;
 }
 
 interface PinStoreOptions {
@@ -116,6 +118,14 @@ export async function loadPinStore({
         });
         set({ pins });
         writePins(pins.filter(isRequested)).catch(() => undefined);
+      },
+
+      updateOlderPins(points, fetchedAt) {
+        const olderPins = get().pins.filter((pin) => pin.fetchedAt <= fetchedAt);
+        const olderIds = new Set(olderPins.map((pin) => pin.pointId));
+        const newerPoints = points.filter(({ id }) => olderIds.has(id));
+        const newerIds = newerPoints.map(({ id }) => id);
+        get().updatePins(newerIds, newerPoints, fetchedAt);
       },
     };
   });

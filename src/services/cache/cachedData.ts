@@ -1,38 +1,47 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Payload } from '../api/apiClient';
 import type { Point, Road, SearchResults } from '../api/types';
 import { queryKeys } from './queryKeys';
 
-type DatedList<Item> = Pick<Payload<Item[]>, 'value' | 'fetchedAt'>;
+export interface DatedPoints {
+  points: Point[];
+  fetchedAt: number;
+}
 
 interface DatedPoint {
   point: Point;
   fetchedAt: number;
 }
 
-function selectLists<Value, Item>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  selectItems: (value: Value) => Item[],
-): DatedList<Item>[] {
+/** Returns the points in the value of a query, or none when its route carries no points. */
+export function listQueryPoints(queryKey: QueryKey, value: unknown): Point[] {
+  if (partialMatchKey(queryKey, queryKeys.pointLists)) return value as Point[];
+  if (partialMatchKey(queryKey, queryKeys.pinLists)) return value as Point[];
+  if (partialMatchKey(queryKey, queryKeys.points)) return [value as Point];
+  if (partialMatchKey(queryKey, queryKeys.searches)) return (value as SearchResults).places;
+  return [];
+}
+
+function listCachedValues<Value>(queryClient: QueryClient, queryKey: QueryKey): Value[] {
   return queryClient
     .getQueriesData<Payload<Value>>({ queryKey })
-    .flatMap(([, payload]) => (payload ? [{ value: selectItems(payload.value), fetchedAt: payload.fetchedAt }] : []));
+    .flatMap(([, payload]) => (payload ? [payload.value] : []));
 }
 
 /** Returns every list of points in the query cache and in `pins`, the most recently fetched first. */
-export function listCachedPointLists(queryClient: QueryClient, pins: DatedPoint[]): DatedList<Point>[] {
-  return [
-    ...pins.map(({ point, fetchedAt }) => ({ value: [point], fetchedAt })),
-    ...selectLists(queryClient, queryKeys.points, (point: Point) => [point]),
-    ...selectLists(queryClient, queryKeys.pointLists, (points: Point[]) => points),
-    ...selectLists(queryClient, queryKeys.searches, (results: SearchResults) => results.places),
-  ].sort((first, second) => second.fetchedAt - first.fetchedAt);
+export function listCachedPointLists(queryClient: QueryClient, pins: DatedPoint[]): DatedPoints[] {
+  const responseLists = queryClient
+    .getQueriesData<Payload<unknown>>({ queryKey: queryKeys.publicResources })
+    .flatMap(([queryKey, payload]) =>
+      payload ? { points: listQueryPoints(queryKey, payload.value), fetchedAt: payload.fetchedAt } : [],
+    );
+  const pinLists = pins.map(({ point, fetchedAt }) => ({ points: [point], fetchedAt }));
+  return [...pinLists, ...responseLists].sort((first, second) => second.fetchedAt - first.fetchedAt);
 }
 
 export function findCachedPoint(queryClient: QueryClient, pins: DatedPoint[], pointId: string): DatedPoint | null {
-  for (const { value, fetchedAt } of listCachedPointLists(queryClient, pins)) {
-    const point = value.find(({ id }) => id === pointId);
+  for (const { points, fetchedAt } of listCachedPointLists(queryClient, pins)) {
+    const point = points.find(({ id }) => id === pointId);
     if (point) return { point, fetchedAt };
   }
   return null;
@@ -40,7 +49,7 @@ export function findCachedPoint(queryClient: QueryClient, pins: DatedPoint[], po
 
 export function listCachedRoads(queryClient: QueryClient): Road[] {
   return [
-    ...selectLists(queryClient, queryKeys.roads, (road: Road) => [road]),
-    ...selectLists(queryClient, queryKeys.searches, (results: SearchResults) => results.roads),
-  ].flatMap(({ value }) => value);
+    ...listCachedValues<Road>(queryClient, queryKeys.roads),
+    ...listCachedValues<SearchResults>(queryClient, queryKeys.searches).flatMap(({ roads }) => roads),
+  ];
 }

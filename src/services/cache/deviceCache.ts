@@ -1,8 +1,10 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Payload } from '../api/apiClient';
 import type { Point } from '../api/types';
 import type { StorageAdapter } from '../device/storage';
+import { listQueryPoints, type DatedPoints } from './cachedData';
 import { createFloodStorage } from './floodStorage';
+import { propagateFloodChanges } from './propagateFloodChanges';
 import { isSameKey, NATIONAL_FLOOD_KEY, queryKeys } from './queryKeys';
 import { createResponseStorage } from './responseStorage';
 
@@ -16,7 +18,11 @@ export interface DeviceCache {
   freeStorage(): Promise<void>;
 }
 
-export function createDeviceCache(storage: StorageAdapter, queryClient: QueryClient): DeviceCache {
+export function createDeviceCache(
+  storage: StorageAdapter,
+  queryClient: QueryClient,
+  onPointsReceived: (points: DatedPoints) => void,
+): DeviceCache {
   const responseStorage = createResponseStorage(storage);
   const floodStorage = createFloodStorage(storage);
   let lastWrite: Promise<void> = Promise.resolve();
@@ -34,6 +40,20 @@ export function createDeviceCache(storage: StorageAdapter, queryClient: QueryCli
     await saveFloods().catch(() => responseStorage.removeEvictableResponses().then(saveFloods));
   }
 
+  function saveQuery({ queryKey, state }: Query): void {
+    void enqueueWrite(() => savePayload(queryKey, state.data as Payload<unknown>));
+  }
+
+  function handleResponse(query: Query): void {
+    const { value, fetchedAt } = query.state.data as Payload<unknown>;
+    const datedPoints = { points: listQueryPoints(query.queryKey, value), fetchedAt };
+    propagateFloodChanges(queryClient, datedPoints).forEach(saveQuery);
+    // Each pin stores its own point, and the request for the pins updates them itself.
+    if (partialMatchKey(query.queryKey, queryKeys.pinLists)) return;
+    if (!query.meta?.isMemoryOnly) saveQuery(query);
+    onPointsReceived(datedPoints);
+  }
+
   return {
     async restoreQueries(now) {
       const [responses, floods] = await Promise.all([responseStorage.loadResponses(now), floodStorage.loadFloods()]);
@@ -43,13 +63,11 @@ export function createDeviceCache(storage: StorageAdapter, queryClient: QueryCli
 
       queryClient.getQueryCache().subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
-        const { queryKey, queryHash, state } = event.query;
-        const isRemoved = queryClient.getQueryCache().get(queryHash) !== event.query;
-        // Each pin stores its own point.
-        if (isRemoved || queryKey[0] === 'pins') return;
-        void enqueueWrite(() => savePayload(queryKey, state.data as Payload<unknown>));
+        const isRemoved = queryClient.getQueryCache().get(event.query.queryHash) !== event.query;
+        if (!isRemoved) handleResponse(event.query);
       });
     },
+
     removeStaffData() {
       queryClient.removeQueries({ queryKey: queryKeys.staffResources });
       return enqueueWrite(responseStorage.removeStaffResponses);

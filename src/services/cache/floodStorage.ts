@@ -1,7 +1,7 @@
 import { groupBy } from '../../lib/groupBy';
 import type { Payload } from '../api/apiClient';
 import type { Point } from '../api/types';
-import { readJsonItem, type StorageAdapter, type StorageEntry } from '../device/storage';
+import { readJsonItem, type StorageAdapter } from '../device/storage';
 
 const INDEX_KEY = 'floods.v1';
 
@@ -39,10 +39,9 @@ export function createFloodStorage(storage: StorageAdapter): FloodStorage {
       const provinces = [...groupBy(points, (point) => point.province)];
       const index: FloodIndex = { etag, fetchedAt, provinceCodes: provinces.map(([code]) => code) };
       const changedProvinces = points === storedPoints ? [] : provinces;
-      await storage.setItems([
-        ...changedProvinces.map(([code, list]): StorageEntry => [getProvinceKey(code), JSON.stringify(list)]),
-        [INDEX_KEY, JSON.stringify(index)],
-      ]);
+      await storage.setItems(changedProvinces.map(([code, list]) => [getProvinceKey(code), JSON.stringify(list)]));
+      // iOS continues a batch past a failed entry, which would leave the new ETag on an old province.
+      await storage.setItems([[INDEX_KEY, JSON.stringify(index)]]);
       storedPoints = points;
     },
   };

@@ -10,9 +10,11 @@ export interface PointFilter {
 }
 
 export const queryKeys = {
+  publicResources: ['public'],
   overview: ['public', 'overview'],
   pointLists: ['public', 'points'],
   pointList: (filter: PointFilter): QueryKey => ['public', 'points', filter],
+  pinLists: ['pins'],
   pins: (pointIds: string[]): QueryKey => ['pins', pointIds],
   points: ['public', 'point'],
   point: (pointId: string): QueryKey => ['public', 'point', pointId],

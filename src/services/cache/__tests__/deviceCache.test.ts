@@ -13,7 +13,7 @@ const waitForWrites = () => new Promise((resolve) => setTimeout(resolve));
 
 async function openCache(storage, now = NOW) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const cache = createDeviceCache(storage, queryClient);
+  const cache = createDeviceCache(storage, queryClient, () => undefined);
   await cache.restoreQueries(now);
   return {
     cache,
@@ -117,6 +117,20 @@ describe('stored floods', () => {
     storage.entries.set('floods.v1:TH-15', '[{"id"');
 
     expect((await openCache(storage)).getValue(NATIONAL_FLOOD_KEY)).toBeUndefined();
+  });
+
+  it('are not confirmed by a write that failed for one province', async () => {
+    await firstLaunch.receiveValue(NATIONAL_FLOOD_KEY, FLOODS);
+    const secondLaunch = await openCache(storage, NOW + 1000);
+    storage.setItems = async (entries) => {
+      const writableEntries = entries.filter(([key]) => key !== 'floods.v1:TH-15');
+      writableEntries.forEach(([key, value]) => storage.entries.set(key, value));
+      if (writableEntries.length < entries.length) throw new Error('Failed to write value');
+    };
+
+    await secondLaunch.receiveValue(NATIONAL_FLOOD_KEY, [FLOODS[0], { ...FLOODS[1], status: 'ok' }]);
+
+    expect((await openCache(storage)).queryClient.getQueryData(NATIONAL_FLOOD_KEY).fetchedAt).toBe(NOW);
   });
 
   it('displace responses when the storage is full', async () => {
