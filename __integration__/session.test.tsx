@@ -73,6 +73,19 @@ it('keeps the session and shows cached data when the refresh is lost', async () 
   expect(screen.getByText(SITE_NAME)).toBeOnTheScreen();
 });
 
+it('does not take a removed area back from a cached response', async () => {
+  const app = await launchSignedIn();
+  await screen.findByText(SITE_NAME);
+  const renewedSession = createSession({ ...FIRST_USER, areaCodes: ['A2'] }, 2);
+  app.server.setRoutes({ '/staff/home': neverRespond, '/alerts': rejectToken, '/auth/refresh': renewedSession });
+  await app.restart();
+  await screen.findByText(/Area A2/);
+
+  await app.restart();
+
+  expect(screen.queryByText(SITE_NAME)).not.toBeOnTheScreen();
+});
+
 it('removes all staff data from the phone at an offline sign-out', async () => {
   const app = await launchSignedIn();
   await waitFor(() => expect(listStoredText(app)).toContain(SITE_NAME));

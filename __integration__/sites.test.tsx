@@ -117,6 +117,16 @@ describe('Site list', () => {
     await waitFor(() => expect(listSiteNames()).toEqual(['Sena market']));
   });
 
+  it('stores no search response, which would evict the lists', async () => {
+    const match = createSite({ name: 'Mae Rim junction' });
+    const app = await openSiteList({ '/sites': ({ query }: RecordedRequest) => (query.has('q') ? [match] : SITES) });
+
+    typeSearchText('road name');
+    await screen.findByText(match.name);
+
+    expect([...app.device.storage.entries.values()].join()).not.toContain(match.name);
+  });
+
   it('offers to clear filters that match nothing', async () => {
     await openSiteList({ '/sites': [createSite()] });
     await pressByRole('radio', 'Faulty (0)');

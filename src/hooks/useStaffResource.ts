@@ -1,10 +1,13 @@
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import { MINUTE_MS } from '../lib/time';
 import type { RequestFunction } from '../services/api/sendRequest';
 import { queryKeys } from '../services/cache/queryKeys';
 import { useResource, type Resource } from './useResource';
 import { useApiClient } from './useServices';
 import { useSessionStore } from './useStores';
+
+const SEARCH_RETENTION_MS = 10 * MINUTE_MS;
 
 export type StaffResourceName = 'home' | 'systems' | 'sites' | 'site' | 'stats' | 'cameras' | 'alerts';
 
@@ -14,8 +17,8 @@ interface StaffResourceOptions<Value, Selection> {
   /** Must have a stable identity. */
   select?: (value: Value, areaCodes: string[]) => Selection;
   enabled?: boolean;
-  /** Keeps the data of the previous key on screen while a new key loads. */
-  keepPreviousData?: boolean;
+  /** A search can match thousands of rows, and each text has its own key, so its response is soon discarded. */
+  isSearch?: boolean;
 }
 
 /** A staff route's data, cached under the signed-in user's id. */
@@ -30,7 +33,7 @@ export function useStaffResource<Value, Selection = Value>(
     queryKey: queryKeys.staffResource(user?.id ?? null, key),
     queryFn: ({ signal }) => apiClient.fetchStaff(request, { signal }),
     enabled: enabled && user !== null,
-    placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
+    ...(options.isSearch && { gcTime: SEARCH_RETENTION_MS, meta: { isMemoryOnly: true } }),
   });
 
   const { data: value } = resource;
@@ -41,15 +44,12 @@ export function useStaffResource<Value, Selection = Value>(
   return useMemo(() => ({ ...resource, data }), [resource, data]);
 }
 
-/** Returns a function that refetches the named staff resources, or all of them without an argument. */
-export function useInvalidateStaffQueries(): (names?: readonly StaffResourceName[]) => Promise<void> {
+/** Returns a function that refetches every query of one staff resource. */
+export function useInvalidateStaffResource(): (name: StaffResourceName) => Promise<void> {
   const queryClient = useQueryClient();
+  const userId = useSessionStore((state) => state.user?.id ?? null);
   return useCallback(
-    (names) =>
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.staffResources,
-        predicate: ({ queryKey: [, , name] }) => !names || names.includes(name as StaffResourceName),
-      }),
-    [queryClient],
+    (name) => queryClient.invalidateQueries({ queryKey: queryKeys.staffResource(userId, [name]) }),
+    [queryClient, userId],
   );
 }

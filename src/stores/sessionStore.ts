@@ -25,7 +25,6 @@ export interface SessionState {
   setPublicView(isPublicView: boolean): void;
   /** Has no effect without a session. */
   updateUser(changes: Partial<StaffUser>): void;
-  setAreaCodes(areaCodes: string[]): void;
 }
 
 interface SessionStoreOptions {
@@ -84,7 +83,6 @@ export async function loadSessionStore(options: SessionStoreOptions): Promise<St
           const { user } = get();
           if (user) set({ user: replaceEqualDeep(user, { ...user, ...changes }) });
         },
-        setAreaCodes: (areaCodes) => get().updateUser({ areaCodes }),
       }),
       createPersistOptions(storage, 'session', ({ user, isPublicView }: SessionState) => ({ user, isPublicView })),
     ),

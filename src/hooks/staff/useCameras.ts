@@ -18,6 +18,7 @@ function useCamerasQuery(road: string | undefined, enabled: boolean): Resource<C
     request: (client, init) => client.GET('/cameras', { ...init, params: { query: { road } } }),
     select: filterByArea<Camera>,
     enabled,
+    isSearch: road !== undefined,
   });
 }
 

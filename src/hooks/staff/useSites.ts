@@ -20,6 +20,7 @@ function useSitesQuery({ systemType, searchText, scope = 'area' }: SitesOptions,
     request: (client, init) => client.GET('/sites', { ...init, params: { query } }),
     select: scope === 'area' ? filterByArea<Site> : undefined,
     enabled,
+    isSearch: searchText !== undefined,
   });
 }
 

@@ -5,7 +5,7 @@ import type { ChangeKind } from '../../services/api/types';
 import { useIsAppActive } from '../useIsAppActive';
 import { useIsOnline } from '../useIsOnline';
 import { useApiClient } from '../useServices';
-import { useInvalidateStaffQueries, type StaffResourceName } from '../useStaffResource';
+import { useInvalidateStaffResource, type StaffResourceName } from '../useStaffResource';
 import { createRefetchScheduler } from './refetchScheduler';
 
 /** The kinds of change, besides `all`, that can alter each resource. */
@@ -24,7 +24,7 @@ const RESOURCE_NAMES = Object.keys(CHANGE_KINDS_BY_RESOURCE) as StaffResourceNam
 /** Refetches staff data as the server reports changes, while the app is in the foreground. */
 export function useStaffEvents(): void {
   const apiClient = useApiClient();
-  const invalidateStaffQueries = useInvalidateStaffQueries();
+  const invalidateStaffResource = useInvalidateStaffResource();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
 
@@ -34,7 +34,7 @@ export function useStaffEvents(): void {
     // One scheduler per resource, so that a slow list does not delay the others.
     const schedulers = RESOURCE_NAMES.map((name) => ({
       kinds: CHANGE_KINDS_BY_RESOURCE[name],
-      ...createRefetchScheduler(async () => invalidateStaffQueries([name])),
+      ...createRefetchScheduler(() => invalidateStaffResource(name)),
     }));
     const unsubscribe = subscribeToChanges({
       openStream: (signal) => apiClient.openStaffStream('/staff/events', signal),
@@ -48,5 +48,5 @@ export function useStaffEvents(): void {
       unsubscribe();
       for (const { cancel } of schedulers) cancel();
     };
-  }, [apiClient, invalidateStaffQueries, isAppActive, isOnline]);
+  }, [apiClient, invalidateStaffResource, isAppActive, isOnline]);
 }

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { filterByArea } from '../../lib/areas';
 import type { StaffHome } from '../../services/api/types';
 import type { Resource } from '../useResource';
@@ -11,18 +9,15 @@ function selectOwnAreas(home: StaffHome, areaCodes: readonly string[]): StaffHom
 }
 
 export function useStaffHome(): Resource<StaffHome> {
-  const resource = useStaffResource({
+  const updateUser = useSessionStore((state) => state.updateUser);
+  return useStaffResource({
     key: ['home'],
-    request: (client, init) => client.GET('/staff/home', init),
+    async request(client, init) {
+      const result = await client.GET('/staff/home', init);
+      // The session's areas date from its last token refresh. A response has the current ones; a cached one may not.
+      if (result.data && !init.signal.aborted) updateUser({ areaCodes: result.data.areaCodes });
+      return result;
+    },
     select: selectOwnAreas,
   });
-
-  // The session's areas date from its last token refresh; the response has the current ones.
-  const currentAreaCodes = resource.data?.areaCodes;
-  const setAreaCodes = useSessionStore((state) => state.setAreaCodes);
-  useEffect(() => {
-    if (currentAreaCodes) setAreaCodes(currentAreaCodes);
-  }, [currentAreaCodes, setAreaCodes]);
-
-  return resource;
 }
