@@ -274,7 +274,7 @@ func TestMediaServesACameraWhoseIDNeedsEscaping(t *testing.T) {
 	t.Parallel()
 	fixture := newMediaFixture(t)
 	fixture.database.Exec(t, `DELETE FROM camera_alerts`)
-	fixture.writeStaffRows(t, `UPDATE cameras SET id = 'กล้อง%41?#+' WHERE id = 'camera-A1'`)
+	fixture.writeStaffRows(t, `UPDATE cameras SET id = 'กล้อง%41?#+;:' WHERE id = 'camera-A1'`)
 	fixture.camera = fixture.getListedCamera(t, fixture.session)
 
 	for _, uri := range fixture.listMediaURIs(t) {

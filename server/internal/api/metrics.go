@@ -36,7 +36,7 @@ func newMetrics(server *Server) *metrics {
 	addGauge("kilopost_response_cache_bytes", "Size of the response cache.",
 		func() float64 { return float64(server.responseCache.GetSizeBytes()) })
 	addGauge("kilopost_media_cache_bytes", "Size of the video cache.",
-		func() float64 { return float64(server.relay.CacheSizeBytes()) })
+		func() float64 { return float64(server.relay.GetCacheSizeBytes()) })
 	addGauge("kilopost_database_connections_in_use", "Pool connections that are running a query.",
 		func() float64 { return float64(server.pool.Stat().AcquiredConns()) })
 

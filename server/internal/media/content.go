@@ -24,11 +24,8 @@ func detectImageType(body []byte) (string, error) {
 func detectSegmentType(body []byte) (string, error) {
 	const transportPacketSize, transportSyncByte = 188, 0x47
 
-	sniffedType := http.DetectContentType(body)
-	isMarkup := strings.HasPrefix(sniffedType, "text/html") || strings.HasPrefix(sniffedType, "text/xml")
 	switch {
-	// Encrypted bytes can start like markup by chance, but are not valid UTF-8 throughout.
-	case (isMarkup || bytes.HasPrefix(body, []byte(playlistSignature))) && utf8.Valid(body):
+	case isTextDocument(body):
 		return "", newCameraError("segment is a text document")
 	case len(body) > transportPacketSize && body[0] == transportSyncByte && body[transportPacketSize] == transportSyncByte:
 		return "video/mp2t", nil
@@ -37,6 +34,18 @@ func detectSegmentType(body []byte) (string, error) {
 	default:
 		return "application/octet-stream", nil
 	}
+}
+
+// isTextDocument is false for plain text without a URL, which a key or subtitles can be.
+func isTextDocument(body []byte) bool {
+	// Encrypted bytes can start like markup by chance, but are not valid UTF-8 throughout.
+	if !utf8.Valid(body) {
+		return false
+	}
+	sniffedType := http.DetectContentType(body)
+	isMarkup := strings.HasPrefix(sniffedType, "text/html") || strings.HasPrefix(sniffedType, "text/xml")
+	hasURL := strings.HasPrefix(sniffedType, "text/plain") && bytes.Contains(body, []byte("://"))
+	return isMarkup || hasURL || bytes.HasPrefix(body, []byte(playlistSignature))
 }
 
 func isMP4BoxType(boxType string) bool {

@@ -24,8 +24,7 @@ type Options struct {
 	Secret []byte
 	// AllowedHosts lists each "host" or "host:port" that may be fetched besides a camera's own origin.
 	AllowedHosts []string
-	// Now defaults to time.Now.
-	Now func() time.Time
+	Now          func() time.Time
 }
 
 // Source is the configured stream or still image of a camera.
@@ -51,9 +50,6 @@ type Relay struct {
 
 // NewRelay returns a relay with an empty cache.
 func NewRelay(options Options) (*Relay, error) {
-	if options.Now == nil {
-		options.Now = time.Now
-	}
 	codec, err := newReferenceCodec(options.Secret)
 	if err != nil {
 		return nil, err
@@ -66,8 +62,8 @@ func NewRelay(options Options) (*Relay, error) {
 	}, nil
 }
 
-// CacheSizeBytes returns the current size of the cache.
-func (r *Relay) CacheSizeBytes() int64 {
+// GetCacheSizeBytes returns the current size of the cache.
+func (r *Relay) GetCacheSizeBytes() int64 {
 	return r.cache.GetSizeBytes()
 }
 

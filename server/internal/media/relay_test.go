@@ -176,8 +176,8 @@ func TestCacheStaysWithinItsBound(t *testing.T) {
 		require.NoError(t, err)
 	}
 
-	require.LessOrEqual(t, relay.CacheSizeBytes(), int64(maxCacheBytes))
-	require.Greater(t, relay.CacheSizeBytes(), int64(maxCacheBytes-2*maxSegmentBytes))
+	require.LessOrEqual(t, relay.GetCacheSizeBytes(), int64(maxCacheBytes))
+	require.Greater(t, relay.GetCacheSizeBytes(), int64(maxCacheBytes-2*maxSegmentBytes))
 }
 
 func TestSegmentTypeComesFromItsBytes(t *testing.T) {
@@ -195,7 +195,10 @@ func TestSegmentTypeComesFromItsBytes(t *testing.T) {
 
 func TestDocumentIsRefusedAsASegment(t *testing.T) {
 	t.Parallel()
-	for _, body := range []string{"<html>Sign in to 10.0.0.7</html>", `<?xml version="1.0"?><svg/>`, formatMediaPlaylist("1.ts")} {
+	for _, body := range []string{
+		"<html>Sign in to 10.0.0.7</html>", `<?xml version="1.0"?><svg/>`, formatMediaPlaylist("1.ts"),
+		`{"error": "cannot open rtsp://admin:secret@encoder.invalid/1"}`,
+	} {
 		_, err := detectSegmentType([]byte(body))
 		require.ErrorIs(t, err, ErrCameraUnavailable, body)
 	}

@@ -3,6 +3,7 @@ package media
 import (
 	"cmp"
 	"context"
+	"crypto/tls"
 	"errors"
 	"fmt"
 	"io"
@@ -67,16 +68,19 @@ func (c *upstreamClient) fetch(request fetchRequest) (fetchResult, error) {
 	defer cancel()
 
 	result, err := c.fetchWithContext(ctx, request)
-	var urlError *url.Error
+	urlError, isURLError := errors.AsType[*url.Error](err)
+	_, isCertificateError := errors.AsType[*tls.CertificateVerificationError](err)
 	switch {
 	case err == nil:
 		return result, nil
-	case errors.As(err, &urlError) && errors.Is(err, ErrCameraUnavailable):
+	case isURLError && errors.Is(err, ErrCameraUnavailable):
 		return fetchResult{}, urlError.Err
 	case errors.Is(err, ErrCameraUnavailable):
 		return fetchResult{}, err
 	case ctx.Err() != nil:
 		return fetchResult{}, newCameraError("no complete response within %s", request.timeout)
+	case isCertificateError:
+		return fetchResult{}, newCameraError("TLS certificate is untrusted, expired or issued for another host")
 	default:
 		return fetchResult{}, newCameraError("connection failed")
 	}

@@ -2,6 +2,7 @@ package media
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 	"time"
@@ -118,6 +119,16 @@ func TestFetchReportsFailuresWithoutTheAddress(t *testing.T) {
 		_, err := newUpstreamClient(nil, 10_000).fetch(request)
 		require.EqualError(t, err, "camera unavailable: "+testCase.expectedMessage)
 	}
+}
+
+func TestFetchReportsAnUntrustedCertificate(t *testing.T) {
+	t.Parallel()
+	camera := httptest.NewTLSServer(http.NotFoundHandler())
+	defer camera.Close()
+
+	_, err := newUpstreamClient(nil, 1000).fetch(newFetchRequest(Source{CameraID: "camera-1", URL: camera.URL}, camera.URL))
+
+	require.EqualError(t, err, "camera unavailable: TLS certificate is untrusted, expired or issued for another host")
 }
 
 func TestFetchFailsOverTheDownloadBudgetAndReleasesIt(t *testing.T) {
