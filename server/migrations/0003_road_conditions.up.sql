@@ -63,7 +63,8 @@ CREATE TABLE traffic_readings (
             by_type, 'strict $.* ? (@.type() != "number" || @ < 0 || @ > 1000000 || @.floor() != @)', '{}', true
         )
     ),
-    PRIMARY KEY (point_id, hour_start)
+    -- With total in the index, compute_usual_peak reads no table page. A point's 28 days lie on 672 of them.
+    PRIMARY KEY (point_id, hour_start) INCLUDE (total)
 );
 CREATE TRIGGER reject_future_hour_start BEFORE INSERT OR UPDATE ON traffic_readings
     FOR EACH ROW WHEN (NEW.hour_start > clock_timestamp() + interval '10 minutes')

@@ -151,13 +151,14 @@ CREATE TRIGGER notify_on_delete AFTER DELETE ON camera_alerts
 CREATE TRIGGER notify_on_truncate AFTER TRUNCATE ON camera_alerts
     FOR EACH STATEMENT EXECUTE FUNCTION notify_table_change();
 
--- The key leads with site and time, so a range of all of a site's metrics is one index range.
+-- The key leads with site and time, so a range of all of a site's metrics is one index range. It includes
+-- value, because the rows of 30 days lie on 720 table pages.
 CREATE TABLE site_stats (
     site_id text NOT NULL REFERENCES sites,
     metric text NOT NULL CHECK (is_valid_text(metric, 64)),
     bucket_start timestamptz NOT NULL CHECK (is_valid_time(bucket_start)),
     value double precision NOT NULL CHECK (value BETWEEN -1e12 AND 1e12),
-    PRIMARY KEY (site_id, bucket_start, metric)
+    PRIMARY KEY (site_id, bucket_start, metric) INCLUDE (value)
 );
 CREATE TRIGGER reject_future_bucket_start BEFORE INSERT OR UPDATE ON site_stats
     FOR EACH ROW WHEN (NEW.bucket_start > clock_timestamp() + interval '10 minutes')
