@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"kilopost/internal/cache"
-	"kilopost/internal/contract"
 	"kilopost/internal/events"
 )
 
@@ -25,17 +24,17 @@ func newRevisionCache[V any](maxBytes int64, hub *events.Hub, now func() time.Ti
 	return &revisionCache[V]{hub: hub, now: now, entries: cache.New[revisionedValue[V]](maxBytes, now)}
 }
 
-// getOrLoad returns a value that includes every change of kinds that the hub has reported before this call.
+// getOrLoad returns a value that includes every one of changes that the hub has reported before this call.
 // Concurrent callers share one load, so its context has the values of ctx but a deadline of its own.
 func (c *revisionCache[V]) getOrLoad(
-	ctx context.Context, key string, kinds []contract.ChangeKind, load func(context.Context) (value V, sizeBytes int, err error),
+	ctx context.Context, key string, changes events.ChangeFilter, load func(context.Context) (value V, sizeBytes int, err error),
 ) (V, error) {
-	minRevision := c.hub.GetRevision(kinds...)
+	minRevision := c.hub.GetRevision(changes)
 	for {
 		stored, err := c.entries.GetOrLoad(ctx, key, func() (cache.Entry[revisionedValue[V]], error) {
 			loadCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
 			defer cancel()
-			revision := c.hub.GetRevision(kinds...)
+			revision := c.hub.GetRevision(changes)
 			value, sizeBytes, err := load(loadCtx)
 			return cache.Entry[revisionedValue[V]]{
 				Value:     revisionedValue[V]{value: value, revision: revision},

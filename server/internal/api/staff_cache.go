@@ -58,13 +58,18 @@ func newStaffCache(hub *events.Hub, now func() time.Time) staffCache {
 func (s *Server) cacheStaffLists(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		kinds, isList := changeKindsByListPath[r.URL.Path]
-		if !isList {
+		// Few callers share a text filter, so its response would only evict the whole lists.
+		if query := r.URL.Query(); !isList || query.Has("q") || query.Has("road") {
 			next.ServeHTTP(w, r)
 			return
 		}
 		isGzip := isGzipAccepted(r)
 		key := fmt.Sprintf("%q %t %s", r.URL.RequestURI(), isGzip, s.describeAudience(r))
-		response, err := s.staffCache.responses.getOrLoad(r.Context(), key, kinds, func(ctx context.Context) (*bufferedResponse, int, error) {
+		changes := events.ChangeFilter{Kinds: kinds}
+		if !isAllSitesRequest(r) {
+			changes.AreaCodes = getPrincipal(r.Context()).AreaCodes
+		}
+		response, err := s.staffCache.responses.getOrLoad(r.Context(), key, changes, func(ctx context.Context) (*bufferedResponse, int, error) {
 			response := recordResponse(next, r.WithContext(ctx))
 			if response.status != http.StatusOK {
 				return response, 0, errUncacheableResponse
@@ -72,7 +77,7 @@ func (s *Server) cacheStaffLists(next http.Handler) http.Handler {
 			if isGzip {
 				response.compressBody(perRequestCompressor)
 			}
-			return response, cap(response.body), nil
+			return response, cap(response.body) + responseHeaderBytes, nil
 		})
 		if response == nil {
 			s.writeError(w, r, err)
@@ -88,9 +93,13 @@ func (s *Server) describeAudience(r *http.Request) string {
 	switch {
 	case r.URL.Path == "/cameras":
 		return fmt.Sprintf("%q %s %s", principal.AreaCodes, principal.SessionID, s.auth.NewMediaSigner(principal).ExpiresAt)
-	case r.URL.Path == "/sites" && r.URL.Query().Get("scope") == string(contract.ListSitesParamsScopeAll):
+	case isAllSitesRequest(r):
 		return ""
 	default:
 		return fmt.Sprintf("%q", principal.AreaCodes)
 	}
+}
+
+func isAllSitesRequest(r *http.Request) bool {
+	return r.URL.Path == "/sites" && r.URL.Query().Get("scope") == string(contract.ListSitesParamsScopeAll)
 }

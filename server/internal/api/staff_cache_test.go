@@ -33,16 +33,17 @@ func TestRevisionCacheDoesNotShareALoadThatStartedBeforeAChange(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		hub := events.NewHub()
 		values := newRevisionCache[uint64](1<<20, hub, time.Now)
+		changes := events.ChangeFilter{Kinds: cameraListKinds}
 		loadRevision := func(context.Context) (uint64, int, error) {
-			revision := hub.GetRevision(cameraListKinds...)
+			revision := hub.GetRevision(changes)
 			time.Sleep(time.Second)
 			return revision, 8, nil
 		}
-		go func() { _, _ = values.getOrLoad(t.Context(), "key", cameraListKinds, loadRevision) }()
+		go func() { _, _ = values.getOrLoad(t.Context(), "key", changes, loadRevision) }()
 		synctest.Wait()
 		hub.Publish(events.Change{Table: "cameras", Scope: "A1"})
 
-		revision, err := values.getOrLoad(t.Context(), "key", cameraListKinds, loadRevision)
+		revision, err := values.getOrLoad(t.Context(), "key", changes, loadRevision)
 
 		require.NoError(t, err)
 		require.EqualValues(t, 1, revision)

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"sync"
 
+	"kilopost/internal/events"
 	"kilopost/internal/search"
 	"kilopost/internal/store"
 )
@@ -36,7 +37,8 @@ type rowText struct {
 
 func (s *Server) loadSiteRows(ctx context.Context, scope store.ListSitesParams) (searchableRows[store.ListSitesRow], error) {
 	key := fmt.Sprintf("%t %q", scope.IncludesAllAreas, scope.AreaCodes)
-	return s.staffCache.siteRows.getOrLoad(ctx, key, deviceListKinds, func(ctx context.Context) (searchableRows[store.ListSitesRow], int, error) {
+	changes := events.ChangeFilter{Kinds: deviceListKinds, AreaCodes: scope.AreaCodes}
+	return s.staffCache.siteRows.getOrLoad(ctx, key, changes, func(ctx context.Context) (searchableRows[store.ListSitesRow], int, error) {
 		rows, err := s.queries.ListSites(ctx, scope)
 		return newSearchableRows(rows, getSiteNames), len(rows) * estimatedRowBytes, err
 	})
@@ -44,7 +46,8 @@ func (s *Server) loadSiteRows(ctx context.Context, scope store.ListSitesParams) 
 
 func (s *Server) loadCameraRows(ctx context.Context, areaCodes []string) (searchableRows[store.ListCamerasRow], error) {
 	key := fmt.Sprintf("%q", areaCodes)
-	return s.staffCache.cameraRows.getOrLoad(ctx, key, cameraListKinds, func(ctx context.Context) (searchableRows[store.ListCamerasRow], int, error) {
+	changes := events.ChangeFilter{Kinds: cameraListKinds, AreaCodes: areaCodes}
+	return s.staffCache.cameraRows.getOrLoad(ctx, key, changes, func(ctx context.Context) (searchableRows[store.ListCamerasRow], int, error) {
 		rows, err := s.queries.ListCameras(ctx, areaCodes)
 		return newSearchableRows(rows, getCameraNames), len(rows) * estimatedRowBytes, err
 	})

@@ -27,7 +27,22 @@ type Hub struct {
 	// mutex also guards the mutable fields of each Subscription.
 	mutex         sync.Mutex
 	subscriptions map[*Subscription]struct{}
-	revisions     map[contract.ChangeKind]uint64
+	revisions     map[revisionKey]uint64
+}
+
+// revisionKey names a count of changes. Its scope is an area code, Wildcard, or anyScope.
+type revisionKey struct {
+	kind  contract.ChangeKind
+	scope string
+}
+
+// anyScope counts the changes of every scope. An area code is never empty.
+const anyScope = ""
+
+// ChangeFilter selects the changes of some kinds that concern some areas. Without AreaCodes, it covers every area.
+type ChangeFilter struct {
+	Kinds     []contract.ChangeKind
+	AreaCodes []string
 }
 
 // Subscription collects the changes that concern one session.
@@ -46,7 +61,7 @@ func NewHub() *Hub {
 	return &Hub{
 		closed:        make(chan struct{}),
 		subscriptions: map[*Subscription]struct{}{},
-		revisions:     map[contract.ChangeKind]uint64{},
+		revisions:     map[revisionKey]uint64{},
 	}
 }
 
@@ -61,7 +76,8 @@ func (h *Hub) Publish(change Change) {
 	defer h.mutex.Unlock()
 
 	if isDataChange {
-		h.revisions[kind]++
+		h.revisions[revisionKey{kind, change.Scope}]++
+		h.revisions[revisionKey{kind, anyScope}]++
 	}
 	for subscription := range h.subscriptions {
 		if isDataChange && (change.Scope == Wildcard || slices.Contains(subscription.areaCodes, change.Scope)) {
@@ -75,15 +91,21 @@ func (h *Hub) Publish(change Change) {
 	}
 }
 
-// GetRevision returns a number that increases with each change of one of kinds, in any area. It increases before a
-// subscriber sees the change, so a cache keyed by it never answers the resulting refetch with older data.
-func (h *Hub) GetRevision(kinds ...contract.ChangeKind) uint64 {
+// GetRevision returns a number that increases with each change that filter selects. It increases before a subscriber
+// sees the change, so a cache keyed by it never answers the resulting refetch with older data.
+func (h *Hub) GetRevision(filter ChangeFilter) uint64 {
+	scopes := []string{anyScope}
+	if len(filter.AreaCodes) > 0 {
+		scopes = append([]string{Wildcard}, filter.AreaCodes...)
+	}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 
-	revision := h.revisions[contract.ChangeKindAll]
-	for _, kind := range kinds {
-		revision += h.revisions[kind]
+	revision := h.revisions[revisionKey{contract.ChangeKindAll, anyScope}]
+	for _, kind := range filter.Kinds {
+		for _, scope := range scopes {
+			revision += h.revisions[revisionKey{kind, scope}]
+		}
 	}
 	return revision
 }

@@ -101,5 +101,16 @@ func TestGetRevisionIncreasesOnlyForTheGivenKindsAndReconnects(t *testing.T) {
 	hub.Publish(Change{Table: "cameras", Scope: "A1"})
 	hub.Publish(changeOfEverything)
 
-	require.EqualValues(t, 2, hub.GetRevision(contract.ChangeKindCameras, contract.ChangeKindSites))
+	require.EqualValues(t, 2, hub.GetRevision(ChangeFilter{Kinds: []contract.ChangeKind{contract.ChangeKindCameras, contract.ChangeKindSites}}))
+}
+
+func TestGetRevisionOfAnAreaIgnoresOtherAreas(t *testing.T) {
+	hub := NewHub()
+
+	for _, scope := range []string{"A1", "A2", Wildcard} {
+		hub.Publish(Change{Table: "cameras", Scope: scope})
+	}
+
+	filter := ChangeFilter{Kinds: []contract.ChangeKind{contract.ChangeKindCameras}, AreaCodes: []string{"A1"}}
+	require.EqualValues(t, 2, hub.GetRevision(filter))
 }
