@@ -5,9 +5,11 @@ import (
 	"net/http"
 	"strconv"
 	"strings"
+	"sync/atomic"
 	"time"
 
 	"kilopost/internal/cache"
+	"kilopost/internal/catalog"
 )
 
 const (
@@ -17,11 +19,23 @@ const (
 	responseHeaderBytes = 768
 	// responseCacheLifetime only frees memory; the snapshot version decides whether an entry is current.
 	responseCacheLifetime = 10 * time.Minute
+	// rebuildGracePeriod bounds how long after a reload the previous snapshot's response may still be sent.
+	rebuildGracePeriod = 2 * time.Second
 )
 
 type snapshotResponse struct {
 	*bufferedResponse
 	snapshotVersion uint64
+	isRebuilding    *atomic.Bool
+}
+
+// isUsable reports whether the response may be sent while snapshot is the newest. Just after a reload, the first caller
+// gets false and rebuilds the response, and the others get the previous snapshot's meanwhile, so that they do not wait.
+func (r snapshotResponse) isUsable(snapshot *catalog.Snapshot, now func() time.Time) bool {
+	if r.snapshotVersion+1 == snapshot.Version && now().Sub(snapshot.LoadedAt) < rebuildGracePeriod {
+		return r.isRebuilding.Swap(true)
+	}
+	return r.snapshotVersion >= snapshot.Version
 }
 
 // cacheSharedResponses encodes and compresses the snapshot responses that many users share only once.
@@ -34,17 +48,16 @@ func (s *Server) cacheSharedResponses(next http.Handler) http.Handler {
 		}
 		key := strconv.FormatBool(isGzipAccepted(r)) + r.URL.Path + "?" + r.URL.RawQuery
 		stored, isStored := s.responseCache.Get(key)
-		if isStored && stored.snapshotVersion >= snapshot.Version {
+		if isStored && stored.isUsable(snapshot, s.now) {
 			s.metrics.cacheHits.Inc()
 			stored.writeTo(w, r)
 			return
 		}
 
-		s.responseCache.Remove(key)
-		response, err := s.responseCache.GetOrLoad(r.Context(), key, func() (cache.Entry[snapshotResponse], error) {
+		response, err := s.responseCache.Reload(r.Context(), key, func() (cache.Entry[snapshotResponse], error) {
 			built, err := buildSharedResponse(next, r, stored.bufferedResponse)
 			return cache.Entry[snapshotResponse]{
-				Value:     snapshotResponse{built, snapshot.Version},
+				Value:     snapshotResponse{built, snapshot.Version, &atomic.Bool{}},
 				SizeBytes: int64(cap(built.body) + responseHeaderBytes),
 				ExpiresAt: s.now().Add(responseCacheLifetime),
 			}, err

@@ -50,19 +50,31 @@ func (c *Cache[V]) GetOrLoad(ctx context.Context, key string, load func() (Entry
 	if value, isFound := c.Get(key); isFound {
 		return value, nil
 	}
-	results := c.inFlight.DoChan(key, func() (any, error) {
+	return c.shareCall(ctx, key, func() (any, error) {
 		// Another load may have finished since the lookup above.
 		if value, isFound := c.Get(key); isFound {
 			return value, nil
 		}
-		entry, err := runLoad(load)
-		if err == nil {
-			c.Set(key, entry)
-		}
-		return entry.Value, err
+		return c.loadAndStore(key, load)
 	})
+}
+
+// Reload is GetOrLoad for a value that is out of date. Get keeps returning that value until load replaces it.
+func (c *Cache[V]) Reload(ctx context.Context, key string, load func() (Entry[V], error)) (V, error) {
+	return c.shareCall(ctx, key, func() (any, error) { return c.loadAndStore(key, load) })
+}
+
+func (c *Cache[V]) loadAndStore(key string, load func() (Entry[V], error)) (V, error) {
+	entry, err := runLoad(load)
+	if err == nil {
+		c.Set(key, entry)
+	}
+	return entry.Value, err
+}
+
+func (c *Cache[V]) shareCall(ctx context.Context, key string, call func() (any, error)) (V, error) {
 	select {
-	case result := <-results:
+	case result := <-c.inFlight.DoChan(key, call):
 		value, _ := result.Val.(V)
 		return value, result.Err
 	case <-ctx.Done():

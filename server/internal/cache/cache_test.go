@@ -98,3 +98,18 @@ func TestConcurrentCallersShareALoadThatOutlivesTheFirstOfThem(t *testing.T) {
 		require.Equal(t, 1, loadCount)
 	})
 }
+
+func TestReloadKeepsTheStoredValueUntilItsLoadEnds(t *testing.T) {
+	c := New[string](10_000, time.Now)
+	storeValue(t, c, "a", 1)
+	var valueDuringLoad string
+
+	_, err := c.Reload(t.Context(), "a", func() (Entry[string], error) {
+		valueDuringLoad, _ = c.Get("a")
+		return Entry[string]{Value: "new", ExpiresAt: time.Now().Add(time.Minute)}, nil
+	})
+
+	require.NoError(t, err)
+	valueAfterLoad, _ := c.Get("a")
+	require.Equal(t, []string{"a", "new"}, []string{valueDuringLoad, valueAfterLoad})
+}

@@ -111,7 +111,7 @@ func (c *Catalog) Reload(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("load snapshot: %w", err)
 	}
-	snapshot, err := newSnapshot(points, readings, now)
+	snapshot, err := newSnapshot(points, readings, now, previous)
 	if err != nil {
 		return fmt.Errorf("encode snapshot: %w", err)
 	}

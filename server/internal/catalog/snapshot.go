@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"fmt"
+	"reflect"
 	"slices"
 	"time"
 
@@ -22,6 +23,7 @@ type Snapshot struct {
 
 	inventory     *inventory
 	encodedPoints [][]byte
+	readingByID   map[string]*reading
 }
 
 // PointFilter selects the points that satisfy every field that is set.
@@ -33,21 +35,26 @@ type PointFilter struct {
 	Layers       []contract.Layer
 }
 
-func newSnapshot(points *inventory, readings []reading, loadedAt time.Time) (*Snapshot, error) {
+func newSnapshot(points *inventory, readings []reading, loadedAt time.Time, previous *Snapshot) (*Snapshot, error) {
 	snapshot := &Snapshot{
 		LoadedAt:           loadedAt,
 		Overview:           buildOverview(points, readings),
 		NewestReadingTimes: map[contract.Layer]time.Time{},
 		inventory:          points,
 		encodedPoints:      slices.Clone(points.encodedPoints),
+		readingByID:        make(map[string]*reading, len(readings)),
 	}
-	for _, latest := range readings {
-		point := points.monitoredPoints[latest.pointID]
-		encoded, err := encodePoint(point, &latest)
-		if err != nil {
+	for index := range readings {
+		latest := &readings[index]
+		point, position := points.monitoredPoints[latest.pointID], points.positionByID[latest.pointID]
+		snapshot.readingByID[point.ID] = latest
+		var err error
+		// Few readings change between reloads, and comparing one is faster than encoding it.
+		if previous.inventory == points && reflect.DeepEqual(latest, previous.readingByID[point.ID]) {
+			snapshot.encodedPoints[position] = previous.encodedPoints[position]
+		} else if snapshot.encodedPoints[position], err = encodePoint(point, latest); err != nil {
 			return nil, fmt.Errorf("point %q: %w", point.ID, err)
 		}
-		snapshot.encodedPoints[points.positionByID[point.ID]] = encoded
 		if latest.updatedAt.After(snapshot.NewestReadingTimes[point.Layer]) {
 			snapshot.NewestReadingTimes[point.Layer] = *latest.updatedAt
 		}

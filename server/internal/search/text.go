@@ -9,8 +9,6 @@ import (
 )
 
 var (
-	// SARA AM is often typed as NIKHAHIT and SARA AA, and SARA AE as two SARA E. Each pair renders identically.
-	thaiVowelReplacer = strings.NewReplacer("\u0e4d\u0e32", "\u0e33", "\u0e40\u0e40", "\u0e41")
 	roadNumberPattern = regexp.MustCompile(`^([ก-ฮ][ก-ฮ .]*)([0-9]+)$`)
 	provincePrefixes  = []string{"จังหวัด", "จ.", "จ "}
 	// provinceKeysByAlias holds the short names that are more common than the official ones, in normalized form.
@@ -28,7 +26,10 @@ var (
 // NormalizeText returns the form in which texts are compared: lower case, with Arabic digits, and without spaces,
 // dots, Thai tone marks or invisible characters.
 func NormalizeText(text string) string {
-	return thaiVowelReplacer.Replace(strings.Map(normalizeRune, text))
+	text = strings.Map(normalizeRune, text)
+	// SARA AM is often typed as NIKHAHIT and SARA AA, and SARA AE as two SARA E. Each pair renders identically.
+	text = strings.ReplaceAll(text, "\u0e4d\u0e32", "\u0e33")
+	return strings.ReplaceAll(text, "\u0e40\u0e40", "\u0e41")
 }
 
 // ConvertThaiDigits replaces ๐-๙ with 0-9.
@@ -65,6 +66,10 @@ func NormalizeProvince(province string) string {
 }
 
 func normalizeRune(character rune) rune {
+	// Most characters are Thai or lower-case letters, which need none of the table lookups below.
+	if character >= 'ก' && character < '\u0e48' || character >= 'a' && character <= 'z' {
+		return character
+	}
 	isToneMark := character >= '\u0e48' && character <= '\u0e4b'
 	if isToneMark || character == '.' || unicode.IsSpace(character) || unicode.In(character, unicode.Cc, unicode.Cf) {
 		return -1
