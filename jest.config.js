@@ -5,6 +5,8 @@ const phoneProjects = PHONE_PLATFORMS.map((platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/__integration__'],
   testMatch: ['**/*.test.ts?(x)'],
+  // Every test starts at 18:00 in Thailand, so none depends on the time of day.
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-10T18:00:00+07:00') },
   setupFilesAfterEnv: ['<rootDir>/__integration__/support/setup.ts'],
 }));
 

@@ -3,14 +3,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSession, createStaffUser } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem, neverRespond, refuseConnection, type Routes } from './support/serverDouble';
-import { createStaffHome, pressByRole } from './support/staffFixtures';
+import { createStaffHome } from './support/staffFixtures';
+import { pressButton } from './support/userActions';
 
 const STAFF_ROUTES = { '/staff/home': createStaffHome() };
 
 async function openSignIn(loginRoute: Routes[string]) {
   const app = await launchApp({ routes: { ...STAFF_ROUTES, '/auth/login': loginRoute } });
-  await pressByRole('button', 'Settings');
-  await pressByRole('button', /Staff sign-in/);
+  await pressButton('Settings');
+  await pressButton(/Staff sign-in/);
   await screen.findByLabelText('Username');
   return app;
 }
@@ -18,16 +19,14 @@ async function openSignIn(loginRoute: Routes[string]) {
 async function submitCredentials(username = 'somchai', password = 'secret') {
   fireEvent.changeText(screen.getByLabelText('Username'), username);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressByRole('button', 'Sign in');
+  await pressButton('Sign in');
 }
 
 async function setPublicView(isOn: boolean) {
-  await pressByRole('button', 'Settings');
+  await pressButton('Settings');
   fireEvent(await screen.findByLabelText('Public view'), 'valueChange', isOn);
-  await pressByRole('button', 'Back');
+  await pressButton('Back');
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Sign-in', () => {
   it('opens Staff Home', async () => {
@@ -48,8 +47,8 @@ describe('Sign-in', () => {
     await submitCredentials();
     expect(await screen.findByText('This account has no staff access.')).toBeVisible();
 
-    await pressByRole('button', 'Close');
-    await pressByRole('button', 'Back');
+    await pressButton('Close');
+    await pressButton('Back');
     expect(await screen.findByRole('tab', { name: 'Near me' })).toBeVisible();
     expect(screen.queryByRole('tab', { name: 'Systems' })).toBeNull();
   });
@@ -90,7 +89,7 @@ describe('Sign-in', () => {
   it('shows the password on request', async () => {
     await openSignIn(createSession());
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
-    await pressByRole('button', 'Show password');
+    await pressButton('Show password');
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 });
@@ -110,8 +109,8 @@ describe('Account settings', () => {
 
   it('returns to public mode after a confirmed sign-out', async () => {
     await launchApp({ signedInAs: createStaffUser(), routes: STAFF_ROUTES });
-    await pressByRole('button', 'Settings');
-    await pressByRole('button', 'Sign out');
+    await pressButton('Settings');
+    await pressButton('Sign out');
     await screen.findByText('Sign out?');
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
     expect(await screen.findByRole('button', { name: /Staff sign-in/ })).toBeVisible();

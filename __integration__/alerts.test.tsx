@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { CameraAlert } from '../src/services/api/types';
 import { createStaffUser } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import { createAlert, createSiteDetail, createStaffHome, pressByRole } from './support/staffFixtures';
+import { createAlert, createSiteDetail, createStaffHome } from './support/staffFixtures';
+import { pressButton, pressByRole, pressRadio, pressTab } from './support/userActions';
 
 const ALERTS = [
   createAlert({ cameraId: 'camera-1', siteNameEn: 'Sena', severity: 3 }),
@@ -16,14 +17,12 @@ async function openAlerts(alerts: CameraAlert[]) {
     signedInAs: createStaffUser(),
     routes: { '/staff/home': createStaffHome(), '/alerts': alerts, '/sites/site-1': createSiteDetail() },
   });
-  await pressByRole('tab', /Alerts/);
+  await pressTab(/Alerts/);
 }
 
 function findAlertCards() {
   return screen.findAllByRole('button', { name: /^Offline/ });
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Alerts', () => {
   it('Acceptance check 10: Alert order', async () => {
@@ -42,7 +41,7 @@ describe('Alerts', () => {
 
   it('opens Site Detail', async () => {
     await openAlerts([createAlert()]);
-    await pressByRole('button', /Offline 41 min/);
+    await pressButton(/Offline 41 min/);
     expect(await screen.findByText('Site information')).toBeVisible();
   });
 
@@ -55,8 +54,8 @@ describe('Alerts', () => {
 
   it('filters by road', async () => {
     await openAlerts(ALERTS);
-    await pressByRole('button', 'All roads');
-    await pressByRole('radio', /อท.2034/);
+    await pressButton('All roads');
+    await pressRadio(/อท.2034/);
     expect(await findAlertCards()).toHaveLength(1);
     expect(screen.getByText('Pa Mok')).toBeVisible();
   });

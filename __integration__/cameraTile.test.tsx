@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { MEASURE_INTERVAL_MS } from '../src/features/cameras/useIsVisible';
 import type { Camera } from '../src/services/api/types';
 import {
-  advanceTime,
   createCamera,
   createCameraRoutes,
   emitPlayerEvent,
@@ -15,14 +14,12 @@ import {
 import { createStaffUser, getTimeMinutesAgo } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { API_URL, neverRespond, refuseConnection } from './support/serverDouble';
-import { createOfflineCamera, createStaffHome, pressByRole } from './support/staffFixtures';
+import { createOfflineCamera, createStaffHome } from './support/staffFixtures';
+import { advanceTime, pressTab } from './support/userActions';
 
 const STREAM_URL = `${API_URL}/media/camera-1/stream.m3u8`;
 const IMAGE_URL = `${API_URL}/media/camera-1/image`;
 const PAGE_LOAD_MS = 10;
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 /** Opens a wall with one camera, whose player page has loaded. */
 async function launchTile(overrides: Partial<Camera> = {}) {
@@ -159,7 +156,7 @@ describe('media URLs', () => {
     app.server.setRoutes({ '/cameras': neverRespond });
 
     await app.restart();
-    await pressByRole('tab', 'Cameras');
+    await pressTab('Cameras');
 
     expect(await findTile(1, 'Connecting')).toBeVisible();
     expect(app.getPages()).toEqual([]);
@@ -267,7 +264,7 @@ describe('a tile holds no player', () => {
   test('while another tab is open', async () => {
     const { getPages } = await launchTile();
 
-    await pressByRole('tab', 'Home');
+    await pressTab('Home');
 
     expect(getPages()).toEqual([]);
   });

@@ -9,16 +9,13 @@ import {
   listCommands,
 } from './support/cameraFixtures';
 import { createProblem, neverRespond, type RecordedRequest } from './support/serverDouble';
-import { pressByRole } from './support/staffFixtures';
+import { pressButton, pressRadio, pressTab } from './support/userActions';
 
 const CAMERAS_ON_TWO_ROADS = [
   ...createCameras(2),
   createCamera(3, { roadNo: 'อย.3011' }),
   createCamera(4, { roadNo: 'อย.3011', online: false }),
 ];
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function listShownLanes() {
   return screen.queryAllByText(/^Lane \d+/).map((text) => Number(/\d+/.exec(text.props.children)?.[0]));
@@ -38,7 +35,7 @@ describe('pages', () => {
     await expectShownLanes([1, 2, 3, 4]);
     expect(app.device.webView.getPages()).toHaveLength(4);
 
-    await pressByRole('button', 'Next page');
+    await pressButton('Next page');
 
     expect(listShownLanes()).toEqual([5, 6]);
     expect(screen.getByText('5–6 of 6')).toBeVisible();
@@ -50,7 +47,7 @@ describe('pages', () => {
     await findTile(1);
     const firstPages = app.device.webView.getPages();
 
-    await pressByRole('radio', '9');
+    await pressRadio('9');
 
     const pages = app.device.webView.getPages();
     expect(pages).toHaveLength(9);
@@ -59,17 +56,17 @@ describe('pages', () => {
 
   test('the tile count is remembered after a restart', async () => {
     const app = await launchCameraWall(createCameras(11));
-    await pressByRole('radio', '9');
+    await pressRadio('9');
 
     await app.restart();
-    await pressByRole('tab', 'Cameras');
+    await pressTab('Cameras');
 
     expect(await screen.findByText('1–9 of 11')).toBeVisible();
   });
 
   test('a new search starts on its first page', async () => {
     await launchCameraWall(createCameras(6));
-    await pressByRole('button', 'Next page');
+    await pressButton('Next page');
 
     await searchRoad('อย.4005');
 
@@ -117,9 +114,9 @@ describe('roads', () => {
       '/cameras': ({ query }: RecordedRequest) => (query.has('road') ? [] : createCameras(1)),
     });
     await searchRoad('9999');
-    expect(await screen.findByText('No cameras on a road matching “9999”.')).toBeVisible();
+    expect(await screen.findByText('No cameras on a road matching “9999”')).toBeVisible();
 
-    await pressByRole('button', 'Show all cameras');
+    await pressButton('Show all cameras');
 
     await expectShownLanes([1]);
   });
@@ -142,7 +139,7 @@ describe('states', () => {
   test('an area without cameras says so', async () => {
     await launchCameraWall([]);
 
-    expect(await screen.findByText('There are no cameras in your area.')).toBeVisible();
+    expect(await screen.findByText('No cameras in your area')).toBeVisible();
   });
 
   test('a failed list can be retried', async () => {
@@ -150,7 +147,7 @@ describe('states', () => {
     await screen.findByText('Temporarily unavailable (field network or power)');
     app.server.setRoutes({ '/cameras': createCameras(1) });
 
-    await pressByRole('button', 'Retry');
+    await pressButton('Retry');
 
     await expectShownLanes([1]);
   });
@@ -178,7 +175,7 @@ describe('full screen', () => {
   test('next wraps around within the current filter', async () => {
     await launchFullScreen();
 
-    await pressByRole('button', 'Next camera');
+    await pressButton('Next camera');
 
     expect(listShownLanes()).toEqual([1]);
   });
@@ -188,7 +185,7 @@ describe('full screen', () => {
     const getLocks = () => [device.orientation.isRotationAllowed(), device.keepAwake.isLockHeld()];
     expect(getLocks()).toEqual([true, true]);
 
-    await pressByRole('button', 'Back');
+    await pressButton('Back');
 
     expect(getLocks()).toEqual([false, false]);
   });
@@ -196,7 +193,7 @@ describe('full screen', () => {
   test('links to the site, in portrait', async () => {
     const { device } = await launchFullScreen();
 
-    await pressByRole('button', 'Site details');
+    await pressButton('Site details');
 
     expect(await screen.findByText('Router')).toBeVisible();
     expect(device.orientation.isRotationAllowed()).toBe(false);
@@ -216,10 +213,10 @@ describe('full screen', () => {
 
   test('resets the zoom for the next camera', async () => {
     await launchFullScreen();
-    await pressByRole('button', 'Zoom in');
+    await pressButton('Zoom in');
     expect(screen.getByText('2×')).toBeVisible();
 
-    await pressByRole('button', 'Previous camera');
+    await pressButton('Previous camera');
 
     expect(screen.getByText('1×')).toBeVisible();
   });
@@ -228,7 +225,7 @@ describe('full screen', () => {
     const { device } = await launchFullScreen();
     await emitPlayerEvent(device.webView.getPages()[0], 'decoderError');
 
-    await pressByRole('button', 'Tap to play');
+    await pressButton('Tap to play');
 
     expect(device.webView.getPages()).toHaveLength(1);
   });
@@ -240,6 +237,6 @@ describe('full screen', () => {
     await app.setAppState('background');
     await app.setAppState('active');
 
-    expect(await screen.findByText('This camera is no longer available.')).toBeVisible();
+    expect(await screen.findByText('This camera is no longer available')).toBeVisible();
   });
 });

@@ -1,13 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../src/lib/time';
 import { createFloodPoint, createPointRoutes, createProvinceOverview, getTimeMinutesAgo } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem, neverRespond } from './support/serverDouble';
+import { advanceTime } from './support/userActions';
 
 const floodedOverview = [createProvinceOverview({ floodedReadTimes: [getTimeMinutesAgo(5), getTimeMinutesAgo(9)] })];
-
-beforeEach(() => jest.useFakeTimers());
 
 it('tells a new user how to add a pin', async () => {
   await launchApp();
@@ -32,7 +31,7 @@ it('marks a card and the headline stale as the clock advances', async () => {
   await launchApp({ routes: createPointRoutes([point]), pins: [point] });
   await screen.findByText('อย.4005 is impassable');
 
-  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+  await advanceTime(2 * MINUTE_MS);
 
   expect(screen.getByText('อย.4005 was impassable')).toBeVisible();
   expect(screen.getByText(/^Last updated/)).toBeVisible();

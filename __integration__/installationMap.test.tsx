@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { isInRegion } from '../src/lib/region';
 import type { Site } from '../src/services/api/types';
 import { createStaffUser } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import type { RecordedRequest } from './support/serverDouble';
-import { createSite, createSiteDetail, createStaffHome, pressByRole } from './support/staffFixtures';
+import { createSite, createSiteDetail, createStaffHome } from './support/staffFixtures';
+import { pressButton, pressRadio, pressTab, typeSearchText } from './support/userActions';
 
 const BANG_BAN = createSite();
 const PHAK_HAI = createSite({ id: 'site-2', name: 'Phak Hai', systemType: 'lighting', lat: 14.46, lng: 100.34 });
@@ -24,18 +25,12 @@ async function openInstallationMap(sites: Site[]) {
           .filter((site) => site.roadNo.includes(query.get('q') ?? '')),
     },
   });
-  await pressByRole('tab', 'Map');
+  await pressTab('Map');
   await screen.findByTestId('map');
   return {
     listSitesInView: () => sites.filter((site) => isInRegion(site, device.map.getRegion())),
   };
 }
-
-function typeSearchText(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Site name or road'), text);
-}
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Installation Map', () => {
   it('opens on the sites of the user’s areas', async () => {
@@ -53,8 +48,8 @@ describe('Installation Map', () => {
     const { listSitesInView } = await openInstallationMap([BANG_BAN, NAN]);
     typeSearchText('4005');
     await waitFor(() => expect(listSitesInView()).toEqual([BANG_BAN, NAN]));
-    await pressByRole('button', 'All 2 matching roads');
-    await pressByRole('radio', /นน.4005/);
+    await pressButton('All 2 matching roads');
+    await pressRadio(/นน.4005/);
     expect(listSitesInView()).toEqual([NAN]);
   });
 
@@ -66,21 +61,21 @@ describe('Installation Map', () => {
 
   it('filters by system type', async () => {
     await openInstallationMap([BANG_BAN, PHAK_HAI]);
-    await pressByRole('radio', 'Street lighting');
+    await pressRadio('Street lighting');
     expect(screen.getByRole('button', { name: 'Phak Hai · Street lighting · Online' })).toBeVisible();
     expect(screen.queryByRole('button', { name: /Bang Ban bridge/ })).toBeNull();
   });
 
   it('opens Site Detail from the card of a site', async () => {
     await openInstallationMap([BANG_BAN]);
-    await pressByRole('button', /Bang Ban bridge/);
-    await pressByRole('button', 'Details');
+    await pressButton(/Bang Ban bridge/);
+    await pressButton('Details');
     expect(await screen.findByText('Site information')).toBeVisible();
   });
 
   it('shows the card of a site in another area without a way to its details', async () => {
     await openInstallationMap([NAN]);
-    await pressByRole('button', /^Nan/);
+    await pressButton(/^Nan/);
     expect(screen.getByText(/This site is outside your area/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Details' })).toBeNull();
   });

@@ -5,16 +5,10 @@ import { isInRegion } from '../src/lib/region';
 import type { Point } from '../src/services/api/types';
 import { createFloodPoint, createPointRoutes, createProvinceOverview, getTimeMinutesAgo } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import {
-  createLightingPoint,
-  createSignalPoint,
-  listRowNames,
-  pressButton,
-  pressFilter,
-  pressTab,
-  waitForStoredFloods,
-} from './support/mapSupport';
+import { createLightingPoint, createSignalPoint } from './support/layerFixtures';
+import { listRowNames, waitForStoredFloods } from './support/mapSupport';
 import { createProblem } from './support/serverDouble';
+import { pressButton, pressRadio, pressTab } from './support/userActions';
 
 const NORMAL = { level: 'normal', passable: true } as const;
 const BRIDGE = createFloodPoint({ id: 'bridge', nameEn: 'Bang Ban bridge', lat: 14.42, lng: 100.41 });
@@ -57,8 +51,6 @@ async function filterByRoad() {
   fireEvent.changeText(screen.getByRole('searchbox', { name: 'Road or province' }), '4005');
   await pressButton(/^อย\.4005/);
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('map', () => {
   it("opens on the layer of Home's tile", async () => {
@@ -106,7 +98,7 @@ describe('map', () => {
 
   it('restores the last region and layer after a restart', async () => {
     const app = await openMap();
-    await pressFilter('Signals');
+    await pressRadio('Signals');
     app.device.map.moveTo(AYUTTHAYA_REGION);
 
     await app.restart();
@@ -119,7 +111,7 @@ describe('map', () => {
   it('keeps the chosen layer when the user returns by the tab', async () => {
     await launchApp({ routes: createRoutes(POINTS) });
     await pressButton(/^Signals/);
-    await pressFilter('Air');
+    await pressRadio('Air');
 
     await pressTab('Home');
     await pressTab('Map');
@@ -153,11 +145,11 @@ describe('map', () => {
   it('offers a retry when a layer fails without a cache', async () => {
     const { server } = await openMap();
     server.setRoutes({ '/points': createProblem(503, 'unavailable') });
-    await pressFilter('Signals');
+    await pressRadio('Signals');
     await screen.findByText('Temporarily unavailable (field network or power)');
 
     server.setRoutes(createRoutes(POINTS));
-    await pressButton(/Retry/);
+    await pressButton(/^Temporarily unavailable/);
 
     expect(await screen.findByRole('button', { name: 'Bang Ban junction, Adaptive' })).toBeOnTheScreen();
   });
@@ -207,7 +199,7 @@ describe('lighting', () => {
   it('shows province counts without requesting a cabinet', async () => {
     const { server } = await openMap();
 
-    await pressFilter('Lighting');
+    await pressRadio('Lighting');
 
     expect(await screen.findByRole('button', { name: 'Ayutthaya, 312 cabinets' })).toBeOnTheScreen();
     expect(server.requests.filter(({ url }) => url.includes('lighting'))).toEqual([]);
@@ -215,7 +207,7 @@ describe('lighting', () => {
 
   it('loads by tile when zoomed in', async () => {
     const { server, device } = await openMap();
-    await pressFilter('Lighting');
+    await pressRadio('Lighting');
 
     device.map.moveTo(AYUTTHAYA_REGION);
 
@@ -226,7 +218,7 @@ describe('lighting', () => {
 
   it('lists the cabinets of a cluster that cannot split', async () => {
     await openMap();
-    await pressFilter('Lighting');
+    await pressRadio('Lighting');
     await pressButton('Ayutthaya, 312 cabinets');
 
     await pressButton('Group of 2, including 2 cabinets');
@@ -236,7 +228,7 @@ describe('lighting', () => {
 
   it('starts its list with provinces, which open their cabinets', async () => {
     await openMap();
-    await pressFilter('Lighting');
+    await pressRadio('Lighting');
     await pressButton('List');
 
     await pressButton(/^Ayutthaya/);
@@ -261,7 +253,7 @@ describe('list', () => {
   it('sorts by name', async () => {
     await openList();
 
-    await pressFilter('Name');
+    await pressRadio('Name');
 
     expect(listRowNames(POINTS)).toEqual(['Amphawa canal', 'Bang Ban bridge', 'Mae Rim ford']);
   });
@@ -271,7 +263,7 @@ describe('list', () => {
     device.location.setPosition({ lat: 18, lng: 99 });
     const requestCount = server.requests.length;
 
-    await pressFilter('Distance');
+    await pressRadio('Distance');
     await pressButton('Use my location');
 
     await waitFor(() => expect(listRowNames(POINTS)).toEqual(['Mae Rim ford', 'Bang Ban bridge', 'Amphawa canal']));
@@ -291,7 +283,7 @@ describe('list', () => {
   it('says when a layer has no point', async () => {
     await openList();
 
-    await pressFilter('Air');
+    await pressRadio('Air');
 
     expect(await screen.findByText('No air quality points yet')).toBeOnTheScreen();
   });

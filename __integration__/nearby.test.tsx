@@ -5,16 +5,10 @@ import type { Coordinates } from '../src/lib/geo';
 import { createDeviceDouble } from './support/doubles';
 import { createFloodPoint, createPointRoutes } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import {
-  createLightingPoint,
-  createSignalPoint,
-  listRowNames,
-  pressButton,
-  pressFilter,
-  pressTab,
-  waitForStoredFloods,
-} from './support/mapSupport';
+import { createLightingPoint, createSignalPoint } from './support/layerFixtures';
+import { listRowNames, waitForStoredFloods } from './support/mapSupport';
 import { neverRespond, type RecordedRequest, type ServerDouble } from './support/serverDouble';
+import { pressButton, pressRadio, pressTab } from './support/userActions';
 
 const POSITION = { lat: 14.372_91, lng: 100.487_63 };
 const KM = 1 / 111.195;
@@ -58,8 +52,6 @@ function listRequestsWithCoordinates(server: ServerDouble) {
 function listTileRequests(server: ServerDouble) {
   return server.requests.filter(({ query }) => query.has('tile'));
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 test('Acceptance check 2: Near me, permission denied', async () => {
   const { server, device } = await launchApp({ routes: createPointRoutes(POINTS) });
@@ -132,7 +124,7 @@ describe('privacy', () => {
     const { server } = await openNearMe();
     expect(server.requests.filter(({ url }) => url.includes('lighting'))).toEqual([]);
 
-    await pressFilter('Lighting');
+    await pressRadio('Lighting');
 
     expect(await screen.findByText('Phak Hai cabinet')).toBeOnTheScreen();
   });
@@ -149,7 +141,7 @@ describe('list', () => {
   it('keeps the flood verdict above another layer', async () => {
     await openNearMe();
 
-    await pressFilter('Signals');
+    await pressRadio('Signals');
 
     expect(listRowNames(POINTS)).toEqual(['Nearest junction', 'Edge junction']);
     expect(screen.getByText('อย.4005 impassable, 9.0 km away')).toBeOnTheScreen();
@@ -158,7 +150,7 @@ describe('list', () => {
   it("links to the layer's list when nothing is nearby", async () => {
     await launchAt({ lat: 18.8, lng: 99 });
     await pressTab('Near me');
-    await pressFilter('Signals');
+    await pressRadio('Signals');
 
     await pressButton('See all traffic signals');
 
@@ -256,7 +248,7 @@ describe('without a connection', () => {
   it('does not call a layer empty that has not loaded', async () => {
     await restartOffline();
 
-    await pressFilter('Signals');
+    await pressRadio('Signals');
 
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
     expect(screen.queryByText(/No traffic signals/)).toBeNull();

@@ -1,18 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { REFRESH_INTERVAL_MS, RETRY_INTERVAL_MS } from '../src/app/queryClient';
 import { formatClockTime, HOUR_MS, MINUTE_MS } from '../src/lib/time';
 import { REQUEST_TIMEOUT_MS } from '../src/services/api/sendRequest';
 import { createFloodPoint, createPointRoutes } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem, neverRespond, refuseConnection } from './support/serverDouble';
+import { advanceTime } from './support/userActions';
 
-const LAUNCH_TIME = Date.parse('2027-01-10T11:00:00Z');
+const LAUNCH_TIME = Date.now();
 const PINNED_VALUE = 'Flooded, 42 cm, rising';
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listFloodRequests = (server) => server.listRequests('/points').filter(({ url }) => url.endsWith('?layer=flood'));
 
-let point;
+const point = createFloodPoint();
 
 /** Launches online with `point` pinned, and lets every response reach the storage. */
 async function launchWithPin() {
@@ -30,13 +30,6 @@ async function searchFor(text) {
   fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
   fireEvent.changeText(await screen.findByPlaceholderText('Road, province or place'), text);
 }
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: LAUNCH_TIME });
-  point = createFloodPoint();
-});
-
-afterEach(() => jest.useRealTimers());
 
 describe('a cold start without a network', () => {
   it("shows the pins under a banner with the data's time", async () => {
@@ -94,7 +87,7 @@ describe('a cold start without a network', () => {
 });
 
 describe('a point that floods after it was cached as normal', () => {
-  const roadUrl = () => `kilopost://roads/${encodeURIComponent(point.roadNo)}`;
+  const roadUrl = `kilopost://roads/${encodeURIComponent(point.roadNo)}`;
 
   async function launchBeforeFlood() {
     const dryPoint = createFloodPoint({}, { level: 'normal', passable: true, waterCm: 0 });
@@ -108,7 +101,7 @@ describe('a point that floods after it was cached as normal', () => {
     const app = await launchBeforeFlood();
     await advanceTime(REFRESH_INTERVAL_MS);
 
-    await restartOffline(app, roadUrl());
+    await restartOffline(app, roadUrl);
 
     expect(await screen.findByText('Impassable at km 12+500')).toBeOnTheScreen();
   });

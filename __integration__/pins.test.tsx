@@ -1,22 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { formatTimestamp } from '../src/lib/time';
 import { PIN_LIMIT } from '../src/stores/pinStore';
 import { createFloodPoint, createPointRoutes } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem } from './support/serverDouble';
+import { pressButton } from './support/userActions';
 
 const EMPTY_MESSAGE = 'No pinned points yet. Search or use Near me.';
 const point = createFloodPoint();
 const routes = createPointRoutes([point]);
 const url = `kilopost://points/${point.id}`;
-
-beforeEach(() => jest.useFakeTimers());
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 it('Acceptance check 1: Pin a point', async () => {
   await launchApp({ routes, url });

@@ -17,8 +17,6 @@ import { createProblem, neverRespond, type Routes } from './support/serverDouble
 
 const UNAVAILABLE_MESSAGE = 'Temporarily unavailable (field network or power)';
 
-beforeEach(() => jest.useFakeTimers());
-
 /** History requests stay pending unless `routes` answers them. */
 async function openPoint(point: Point, { routes, hotline }: { routes?: Routes; hotline?: string } = {}) {
   const app = await launchApp({
@@ -113,8 +111,8 @@ describe('flood', () => {
 it.each([
   ['Working', createSignPoint({ working: true })],
   ['Not working', createSignPoint({ working: false })],
-  ['Adaptive', createSignalPoint(true)],
-  ['Not adaptive', createSignalPoint(false)],
+  ['Adaptive', createSignalPoint({}, true)],
+  ['Not adaptive', createSignalPoint({}, false)],
   ['36 lamps', createLightingPoint()],
   [UNAVAILABLE_MESSAGE, createPoint()],
 ])('shows "%s"', async (expectedText, point) => {

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { describePoint } from '../src/features/points/describePoint';
 import { createDeviceDouble } from './support/doubles';
 import { createFloodPoint, createPointRoutes } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import { pressButton, pressTab } from './support/mapSupport';
+import { advanceTime, pressButton, pressTab } from './support/userActions';
 
 // A point's row or card calls describePoint once per render, so its calls count those renders.
 jest.mock('../src/features/points/describePoint', () => {
@@ -38,7 +38,6 @@ function createRoutes(points) {
   };
 }
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listRenderedIds = () => [...new Set(describePoint.mock.calls.map(([point]) => point.id))];
 
 /** Refreshes the screen without a clock tick, which would render every age again. */
@@ -56,12 +55,7 @@ async function refreshWithChangedPoint(app, points, changedIndex) {
   await advanceTime(1000);
 }
 
-let points;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  points = createFloodLayer();
-});
+const points = createFloodLayer();
 
 describe('a refresh that changes one point', () => {
   it('renders one card of Home with 50 pins', async () => {

@@ -9,15 +9,10 @@ import {
   getTimeMinutesAgo,
 } from './support/fixtures';
 import { launchApp } from './support/launchApp';
-import {
-  createSignalPoint,
-  listRowNames,
-  pressButton,
-  pressFilter,
-  pressTab,
-  waitForStoredFloods,
-} from './support/mapSupport';
+import { createSignalPoint } from './support/layerFixtures';
+import { listRowNames, waitForStoredFloods } from './support/mapSupport';
 import { createProblem } from './support/serverDouble';
+import { pressButton, pressRadio, pressTab } from './support/userActions';
 
 const ROAD = {
   roadNo: 'อย.4005',
@@ -47,8 +42,6 @@ function createRoutes(points: Point[]) {
 function openRoad(points = POINTS) {
   return launchApp({ url: ROAD_URL, routes: createRoutes(points) });
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Road', () => {
   it('opens from a deep link with its points in kilometre order', async () => {
@@ -93,7 +86,7 @@ describe('Road', () => {
   it('filters by layer', async () => {
     await openRoad();
 
-    await pressFilter('Flood');
+    await pressRadio('Flood');
 
     expect(listRowNames(POINTS)).toEqual(['Khlong Bang Luang', 'Bang Ban bridge']);
   });

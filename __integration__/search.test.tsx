@@ -4,6 +4,7 @@ import type { Road, SearchResults } from '../src/services/api/types';
 import { createFloodPoint, createPointRoutes } from './support/fixtures';
 import { launchApp } from './support/launchApp';
 import { createProblem, type Routes } from './support/serverDouble';
+import { typeSearchText } from './support/userActions';
 
 const point = createFloodPoint();
 const road: Road = { roadNo: 'อย.4005', name: 'บางบาล -\nผักไห่', nameEn: null, provinces: ['TH-14'], pointCount: 1 };
@@ -13,8 +14,6 @@ const results: SearchResults = {
   places: [point],
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openSearch(searchRoute: Routes[string] = results) {
   const app = await launchApp({ routes: { ...createPointRoutes([point]), '/search': searchRoute } });
   fireEvent.press(screen.getByRole('button', { name: 'Road, province or place' }));
@@ -22,14 +21,10 @@ async function openSearch(searchRoute: Routes[string] = results) {
   return app;
 }
 
-function typeText(text: string) {
-  fireEvent.changeText(screen.getByRole('searchbox'), text);
-}
-
 it('asks for a second character', async () => {
   await openSearch();
 
-  typeText('b');
+  typeSearchText('b');
 
   expect(await screen.findByText(/Type 2 or more characters/)).toBeVisible();
 });
@@ -37,7 +32,7 @@ it('asks for a second character', async () => {
 it('sends one request for a burst of typing', async () => {
   const app = await openSearch();
 
-  ['b', 'ba', 'ban', 'bang'].forEach(typeText);
+  ['b', 'ba', 'ban', 'bang'].forEach(typeSearchText);
   await screen.findByText('Bangkok');
 
   expect(app.server.listRequests('/search').map(({ query }) => query.get('q'))).toEqual(['bang']);
@@ -46,7 +41,7 @@ it('sends one request for a burst of typing', async () => {
 it('groups results as Roads, Provinces and Places', async () => {
   await openSearch();
 
-  typeText('bang');
+  typeSearchText('bang');
   await screen.findByText('Bangkok');
 
   expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
@@ -62,7 +57,7 @@ it.each([
   ['place', 'Bang Ban bridge', 'Bang Ban bridge'],
 ])('opens a %s', async (_kind, rowText, expectedTitle) => {
   await openSearch();
-  typeText('bang');
+  typeSearchText('bang');
 
   fireEvent.press(await screen.findByText(rowText));
 
@@ -72,7 +67,7 @@ it.each([
 it('shows the rest of a long group on request', async () => {
   const roads = Array.from({ length: 7 }, (_, index) => ({ ...road, roadNo: `อย.400${index}` }));
   await openSearch({ ...results, roads });
-  typeText('400');
+  typeSearchText('400');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show all 7' }));
 
@@ -82,7 +77,7 @@ it('shows the rest of a long group on request', async () => {
 it('says when nothing matches', async () => {
   await openSearch({ roads: [], provinces: [], places: [] });
 
-  typeText('zzz');
+  typeSearchText('zzz');
 
   expect(await screen.findByText('Nothing found for “zzz”')).toBeVisible();
 });
@@ -90,7 +85,7 @@ it('says when nothing matches', async () => {
 it('shows a failure, not an empty result, after a server error', async () => {
   await openSearch(createProblem(503, 'unavailable'));
 
-  typeText('zzz');
+  typeSearchText('zzz');
 
   expect(await screen.findByText('Temporarily unavailable (field network or power)')).toBeVisible();
 });

@@ -39,9 +39,6 @@ async function signOut() {
   await screen.findByText('Staff sign-in');
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('refreshes an expired token without a message', async () => {
   const renewedSession = createSession(FIRST_USER, 2);
 

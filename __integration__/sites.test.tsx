@@ -11,8 +11,8 @@ import {
   createSiteDetail,
   createSiteStats,
   createStaffHome,
-  pressByRole,
 } from './support/staffFixtures';
+import { pressButton, pressRadio, pressTab, typeSearchText } from './support/userActions';
 
 const SITES = [
   createSite(),
@@ -33,32 +33,26 @@ async function openSystems(routes: Routes = {}) {
       ...routes,
     },
   });
-  await pressByRole('tab', 'Systems');
+  await pressTab('Systems');
   return app;
 }
 
 async function openSiteList(routes?: Routes) {
   const app = await openSystems(routes);
-  await pressByRole('button', /Traffic counting/);
+  await pressButton(/Traffic counting/);
   await screen.findByText('Bang Ban bridge');
   return app;
 }
 
 async function openSiteDetail(routes?: Routes) {
   const app = await openSiteList(routes);
-  await pressByRole('button', /Bang Ban bridge/);
+  await pressButton(/Bang Ban bridge/);
   return app;
 }
 
 function listSiteNames() {
   return screen.queryAllByText(/^(Bang Ban|Sena|Pa Mok|Mae Rim) /).map((text) => text.props.children);
 }
-
-function typeSearchText(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Site name or road'), text);
-}
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Systems', () => {
   it('shows the total, online and faulty counts of a type', async () => {
@@ -96,7 +90,7 @@ describe('Site list', () => {
 
   it('filters by status', async () => {
     await openSiteList();
-    await pressByRole('radio', 'Faulty (1)');
+    await pressRadio('Faulty (1)');
     expect(listSiteNames()).toEqual(['Sena market']);
   });
 
@@ -105,8 +99,8 @@ describe('Site list', () => {
     { menu: 'All provinces', option: /Ang Thong/, expected: 'Pa Mok underpass' },
   ])('filters from the menu $menu', async ({ menu, option, expected }) => {
     await openSiteList();
-    await pressByRole('button', menu);
-    await pressByRole('radio', option);
+    await pressButton(menu);
+    await pressRadio(option);
     expect(listSiteNames()).toEqual([expected]);
   });
 
@@ -129,8 +123,8 @@ describe('Site list', () => {
 
   it('offers to clear filters that match nothing', async () => {
     await openSiteList({ '/sites': [createSite()] });
-    await pressByRole('radio', 'Faulty (0)');
-    await pressByRole('button', 'Clear filters');
+    await pressRadio('Faulty (0)');
+    await pressButton('Clear filters');
     expect(listSiteNames()).toEqual(['Bang Ban bridge']);
   });
 });
@@ -155,14 +149,14 @@ describe('Site Detail', () => {
         createSiteStats([createMetricSeries(query.get('range') === '7d' ? [4000, 5000] : [400, 500])]),
     });
     await screen.findByText('900 vehicles');
-    await pressByRole('radio', '7 days');
+    await pressRadio('7 days');
     expect(await screen.findByText('9,000 vehicles')).toBeVisible();
   });
 
   it('draws an unknown metric', async () => {
     const series = createMetricSeries([3.25, 4], { metric: 'axleSpacingM', unit: null, aggregation: 'average' });
     await openSiteDetail({ '/sites/site-1/stats': createSiteStats([series]) });
-    expect(await screen.findByRole('img', { name: /axleSpacingM.*Lowest: 3.25/ })).toBeVisible();
+    expect(await screen.findByRole('img', { name: /Axle spacing m.*Lowest: 3.25/ })).toBeVisible();
   });
 
   it('keeps the devices when only the statistics fail', async () => {

@@ -10,16 +10,14 @@ import {
   createOfflineCamera,
   createSiteDetail,
   createStaffHome,
-  pressByRole,
 } from './support/staffFixtures';
+import { pressButton } from './support/userActions';
 
 function openStaffHome(home: StaffHome, routes: Routes = {}) {
   return launchApp({ signedInAs: createStaffUser(), routes: { '/staff/home': home, ...routes } });
 }
 
 const OTHER_AREA_DEVICE = createFaultyDevice({ id: 'equipment-2', siteNameEn: 'Mae Rim junction', areaCode: 'A2' });
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('Staff Home', () => {
   it('Acceptance check 8: Staff area filter', async () => {
@@ -36,7 +34,7 @@ describe('Staff Home', () => {
 
   it('opens Site Detail from a faulty device', async () => {
     await openStaffHome(createStaffHome([createFaultyDevice()]), { '/sites/site-1': createSiteDetail() });
-    await pressByRole('button', /Router · 3 h/);
+    await pressButton(/Router · 3 h/);
     expect(await screen.findByText('Site information')).toBeVisible();
   });
 
@@ -44,7 +42,7 @@ describe('Staff Home', () => {
     await openStaffHome(createStaffHome([5, 10, 15, 20, 25, 30, 90].map((minutes) => createOfflineCamera(minutes))));
     expect(await screen.findAllByText('อย.4005 · North')).toHaveLength(5);
 
-    await pressByRole('button', 'See all 6');
+    await pressButton('See all 6');
     await screen.findByText('Earlier');
     expect(screen.getAllByText('อย.4005 · North')).toHaveLength(7);
   });
@@ -80,7 +78,7 @@ describe('Staff Home', () => {
     const app = await openStaffHome(createStaffHome(), { '/staff/home': createProblem(503, 'unavailable') });
     await screen.findByText('Temporarily unavailable (field network or power)');
     app.server.setRoutes({ '/staff/home': createStaffHome() });
-    await pressByRole('button', 'Retry');
+    await pressButton('Retry');
     expect(await screen.findByText('All devices working')).toBeVisible();
   });
 });

@@ -6,7 +6,8 @@ import type { WebViewPage } from './doubles/webView';
 import { createStaffUser, getTimeMinutesAgo } from './fixtures';
 import { launchApp } from './launchApp';
 import type { Routes } from './serverDouble';
-import { createSiteDetail, createSiteStats, createStaffHome, pressByRole } from './staffFixtures';
+import { createSiteDetail, createSiteStats, createStaffHome } from './staffFixtures';
+import { pressTab } from './userActions';
 
 /** An online camera of site-1, named "Lane <number>", with a stream and a last image. */
 export function createCamera(cameraNumber = 1, overrides: Partial<Camera> = {}, token = 'token-1'): Camera {
@@ -45,7 +46,7 @@ export function createCameraRoutes(cameras: Camera[]): Routes {
 /** Signs in to area A1 and opens the Cameras tab. */
 export async function launchCameraWall(cameras: Camera[], routes: Routes = {}) {
   const app = await launchApp({ signedInAs: createStaffUser(), routes: { ...createCameraRoutes(cameras), ...routes } });
-  await pressByRole('tab', 'Cameras');
+  await pressTab('Cameras');
   return app;
 }
 
@@ -60,8 +61,4 @@ export function emitPlayerEvent(page: WebViewPage | undefined, event: PlayerEven
 
 export function listCommands(page: WebViewPage | undefined): PlayerCommand[] | undefined {
   return page?.receivedMessages.map((message) => JSON.parse(message));
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

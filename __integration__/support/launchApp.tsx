@@ -15,7 +15,7 @@ interface LaunchOptions {
   language?: Language;
   hotline?: string;
   /** The deep link that opens the app. */
-  url?: string;
+  url?: string | Promise<string>;
   /** A session from an earlier launch. */
   signedInAs?: StaffUser;
   /** Pins from an earlier launch. */
@@ -59,26 +59,30 @@ export async function launchApp(options: LaunchOptions = {}) {
     return { remove: () => appStateListeners.delete(listener) };
   });
 
-  async function renderApp(url: string | undefined) {
+  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
+
+  async function startApp(url: LaunchOptions['url']) {
     focusManager.setFocused(undefined);
     onlineManager.setOnline(true);
-    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url ?? null);
+    jest.spyOn(Linking, 'getInitialURL').mockImplementation(async () => url ?? null);
     render(<App config={config} device={{ ...device, fetch }} />);
     await waitFor(() => expect(screen.getAllByRole('tab', { includeHiddenElements: true })).not.toHaveLength(0));
   }
 
   await prepareStorage(device, options);
-  await renderApp(options.url);
+  await startApp(options.url);
 
   return {
     server,
     device,
     setAppState: (state: AppStateStatus) => act(async () => appStateListeners.forEach((listener) => listener(state))),
+    /** Delivers a deep link to the running app. */
+    openLink: (url: string) => act(async () => addLinkListener.mock.lastCall?.[1]({ url })),
     /** Ends the app and starts it again from the device's storage. */
     async restart(url?: string) {
       await act(async () => undefined);
       screen.unmount();
-      await renderApp(url);
+      await startApp(url);
     },
   };
 }

@@ -68,12 +68,26 @@ export function createSignPoint(reading: Partial<SignSummary> = {}): Point {
   });
 }
 
-export function createSignalPoint(adaptive = true): Point {
+export function createSignalPoint(overrides: Partial<Point> = {}, adaptive = true): Point {
   const latestReading = { layer: 'signal', adaptive } as const;
-  return createPoint({ id: 'signal-1', layer: 'signal', nameEn: 'Bang Ban junction', status: 'ok', latestReading });
+  return createPoint({
+    id: 'signal-1',
+    layer: 'signal',
+    nameEn: 'Bang Ban junction',
+    status: 'ok',
+    latestReading,
+    ...overrides,
+  });
 }
 
-export function createLightingPoint(): Point {
+export function createLightingPoint(overrides: Partial<Point> = {}): Point {
   const latestReading = { layer: 'lighting', lampCount: 36, circuitCount: 2 } as const;
-  return createPoint({ id: 'lighting-1', layer: 'lighting', nameEn: 'Phak Hai cabinet', status: 'ok', latestReading });
+  return createPoint({
+    id: 'lighting-1',
+    layer: 'lighting',
+    nameEn: 'Phak Hai cabinet',
+    status: 'ok',
+    latestReading,
+    ...overrides,
+  });
 }

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type {
   CameraAlert,
   ChangeKind,
@@ -132,8 +130,4 @@ export function createEventRoute() {
     sendChange: (kind: ChangeKind) =>
       controller.enqueue(new TextEncoder().encode(`event: change\ndata: ${JSON.stringify({ kind })}\n\n`)),
   };
-}
-
-export async function pressByRole(role: 'button' | 'tab' | 'radio' | 'checkbox', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
 import { createI18n } from '../../i18n';
@@ -12,10 +12,10 @@ function Content() {
   return <Text>Content</Text>;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   isBroken = true;
   // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   render(
     <I18nextProvider i18n={createI18n('en')}>
       <ThemeProvider scheme="light">
@@ -25,6 +25,7 @@ beforeEach(() => {
       </ThemeProvider>
     </I18nextProvider>,
   );
+  await act(async () => logError.mockClear());
 });
 
 it('shows the crash screen after a render error', async () => {

@@ -4,8 +4,7 @@ import { loadClockStore } from '../clockStore';
 const PHONE_TIME = Date.parse('2027-01-10T07:00:00Z');
 const SERVER_TIME = Date.parse('2027-01-10T10:00:00Z');
 
-beforeEach(() => jest.useFakeTimers({ now: PHONE_TIME }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(PHONE_TIME));
 
 it('follows the server when the phone clock is wrong', async () => {
   const store = await loadClockStore(createStorageDouble());

@@ -6,9 +6,6 @@ function createSlowRefetch(): jest.Mock<Promise<void>> {
   return jest.fn(() => new Promise((resolve) => setTimeout(resolve, REQUEST_DURATION_MS)));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('createRefetchScheduler', () => {
   it('refetches once for a burst of changes', async () => {
     const refetch = createSlowRefetch();

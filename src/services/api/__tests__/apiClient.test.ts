@@ -32,8 +32,6 @@ async function createSignedInClient(routes) {
   return { apiClient, server, tokenStorage, ...listeners };
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('public requests', () => {
   it('carry no token during a session', async () => {
     const { apiClient, server } = await createSignedInClient({ '/overview': [] });
@@ -75,7 +73,6 @@ describe('public requests', () => {
   });
 
   it('report no server time when the app was suspended before it read the response', async () => {
-    jest.useFakeTimers();
     const { apiClient, onServerTime } = await createSignedInClient({
       '/overview'() {
         const headers = { Date: new Date().toUTCString() };
@@ -91,7 +88,6 @@ describe('public requests', () => {
 
   it('time out at 10 seconds', async () => {
     const { apiClient } = await createSignedInClient({ '/overview': neverRespond });
-    jest.useFakeTimers();
 
     const failure = apiClient.fetchPublic(requestOverview).catch((error) => error);
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
@@ -159,7 +155,6 @@ describe('staff requests', () => {
 
   it('succeed with the same refresh token after a refresh timed out', async () => {
     const { apiClient, server } = await createSignedInClient({ '/auth/refresh': neverRespond });
-    jest.useFakeTimers();
     const failure = apiClient.fetchStaff(requestSystems).catch((error) => error);
     await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
     await failure;
@@ -182,7 +177,6 @@ describe('staff requests', () => {
 });
 
 it('times out a staff request at 10 seconds, its token refresh included', async () => {
-  jest.useFakeTimers();
   const { apiClient } = await createSignedInClient({
     '/systems': () => new Promise((resolve) => setTimeout(() => resolve(createProblem(401, 'unauthorized')()), 9000)),
     '/auth/refresh': neverRespond,

@@ -42,12 +42,10 @@ function createSubscription({ refusalCount = 0 } = {}) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 

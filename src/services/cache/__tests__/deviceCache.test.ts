@@ -9,7 +9,7 @@ const NOW = Date.parse('2027-01-10T10:00:00Z');
 const FLOODS = [createFloodPoint({ id: 'a', province: 'TH-14' }), createFloodPoint({ id: 'b', province: 'TH-15' })];
 const STAFF_KEY = queryKeys.staffResource('user-1', ['cameras']);
 
-const waitForWrites = () => new Promise((resolve) => setTimeout(resolve));
+const waitForWrites = () => jest.advanceTimersByTimeAsync(0);
 
 async function openCache(storage, now = NOW) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });

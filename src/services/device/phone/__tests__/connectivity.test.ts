@@ -9,7 +9,7 @@ const { phoneConnectivity } = jest.requireActual('../connectivity');
 async function subscribeListener() {
   const listener = jest.fn();
   phoneConnectivity.subscribe(listener);
-  await new Promise((resolve) => setTimeout(resolve));
+  await jest.advanceTimersByTimeAsync(0);
   return listener;
 }
 

@@ -22,7 +22,6 @@ async function getPositionAfter(delayMs: number) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   Object.assign(nativeModule, {
     getForegroundPermissionsAsync: jest.fn(),
     requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted', canAskAgain: true })),
@@ -30,10 +29,6 @@ beforeEach(() => {
     getCurrentPositionAsync: jest.fn(async () => createNativeLocation()),
     getLastKnownPositionAsync: jest.fn(async () => null),
   });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 describe('permission', () => {

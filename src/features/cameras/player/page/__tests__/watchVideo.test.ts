@@ -1,9 +1,6 @@
 import { startNativeEngine } from '../engine';
 import { DECODER_TIMEOUT_MS, SAMPLE_INTERVAL_MS, watchVideo } from '../watchVideo';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function startWatching({ bufferedSeconds = 0, isSourceAdvancing = true } = {}) {
   const listeners: Record<string, () => void> = {};
   const video = {
