@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { THEMES } from '../src/theme';
 import { launchApp } from './support/launchApp';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openSettings() {
   const app = await launchApp();
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
@@ -27,6 +25,15 @@ it('keeps the theme after a restart', async () => {
   await app.restart();
 
   expect(screen.getByRole('heading', { name: 'Pinned' })).toHaveStyle({ color: THEMES.dark.colors.text });
+});
+
+it('applies the theme to what the platform draws', async () => {
+  const { device } = await openSettings();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(device.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  expect(device.appearance.setBackgroundColor).toHaveBeenLastCalledWith(THEMES.dark.colors.page);
 });
 
 it('shows the version', async () => {

@@ -1,14 +1,14 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { ToastHost } from '../components/ui';
 import { ProvinceDirectoryContext, useProvinceDirectoryQuery } from '../hooks/useOverview';
 import { usePreferenceStore } from '../hooks/useStores';
 import { createI18n, type Language } from '../i18n';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { ThemeProvider, type ColorScheme } from '../theme';
+import { ThemeProvider } from '../theme';
 import { CrashBoundary } from './CrashBoundary';
+import { useAppearance } from './useAppearance';
 import { useDeviceEvents } from './useDeviceEvents';
 import { useSessionEndedToast } from './useSessionEndedToast';
 
@@ -19,16 +19,10 @@ function usePreferredLanguage(): Language {
   return supportedLocale?.languageCode === 'th' ? 'th' : 'en';
 }
 
-function usePreferredScheme(): ColorScheme {
-  const preference = usePreferenceStore((state) => state.theme);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return preference === 'system' ? systemScheme : preference;
-}
-
 /** The part of the app that depends on the loaded services. */
 export function AppShell(): ReactElement {
   const language = usePreferredLanguage();
-  const scheme = usePreferredScheme();
+  const scheme = useAppearance();
   const provinces = useProvinceDirectoryQuery();
   const i18n = useMemo(() => createI18n(language), [language]);
   useDeviceEvents();

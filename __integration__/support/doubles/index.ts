@@ -14,6 +14,7 @@ export function createDeviceDouble() {
     storage: createStorageDouble(),
     secureStorage: createSecureStorageDouble(),
     connectivity: createConnectivityDouble(),
+    appearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn() },
     haptics: { playLightImpact: jest.fn() },
     share: { shareText: jest.fn(async (_text: string) => undefined) },
     location: createLocationDouble(),

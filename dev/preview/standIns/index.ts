@@ -14,6 +14,7 @@ export const browserAdapters: DeviceAdapters = {
   storage: browserStorage,
   secureStorage: browserSecureStorage,
   connectivity: browserConnectivity,
+  appearance: { setColorScheme: () => undefined, setBackgroundColor: () => undefined },
   haptics: { playLightImpact: () => undefined },
   // Shows the text that the phone would pass to the share sheet.
   share: { shareText: async (text) => showToast({ message: text }) },

@@ -1,3 +1,4 @@
+import type { AppearanceAdapter } from './appearance';
 import type { ConnectivityAdapter } from './connectivity';
 import type { HapticsAdapter } from './haptics';
 import type { KeepAwakeAdapter } from './keepAwake';
@@ -17,6 +18,7 @@ export interface DeviceAdapters {
   storage: StorageAdapter;
   secureStorage: SecureStorageAdapter;
   connectivity: ConnectivityAdapter;
+  appearance: AppearanceAdapter;
   haptics: HapticsAdapter;
   share: ShareAdapter;
   location: LocationAdapter;

@@ -1,6 +1,7 @@
-import { fetch } from 'expo/fetch';
 import type { DeviceAdapters } from '..';
+import { phoneAppearance } from './appearance';
 import { phoneConnectivity } from './connectivity';
+import { phoneFetch } from './fetch';
 import { phoneHaptics } from './haptics';
 import { phoneKeepAwake } from './keepAwake';
 import { phoneLocation } from './location';
@@ -12,11 +13,11 @@ import { phoneStorage } from './storage';
 import { PhoneWebView } from './webView';
 
 export const phoneAdapters: DeviceAdapters = {
-  // expo/fetch streams response bodies, which the staff event stream needs.
-  fetch: (request) => fetch(request, { credentials: 'omit' }),
+  fetch: phoneFetch,
   storage: phoneStorage,
   secureStorage: phoneSecureStorage,
   connectivity: phoneConnectivity,
+  appearance: phoneAppearance,
   haptics: phoneHaptics,
   share: phoneShare,
   location: phoneLocation,
