@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { useIsStaffMode } from '../hooks/useStores';
 import type { StackParamList } from '../lib/routes';
@@ -35,7 +36,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PointDetail" component={PointDetailScreen} />
         <Stack.Screen name="Road" component={RoadScreen} />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../../theme';
@@ -19,12 +19,15 @@ export function ScreenContainer({ hasHeaderBlock = false, children }: ScreenCont
   // Unfocused screens stay mounted, and the last mounted StatusBar wins.
   const isFocused = useIsFocused();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  // An edge-to-edge Android window is not resized for the keyboard. On iOS the scroll views adjust their insets.
+  const avoidsKeyboard = isFocused && Platform.OS === 'android';
+
   return (
-    <View style={[styles.screen, safeArea]}>
+    <KeyboardAvoidingView enabled={avoidsKeyboard} behavior="padding" style={[styles.screen, safeArea]}>
       {isFocused && <StatusBar style={hasHeaderBlock || scheme === 'dark' ? 'light' : 'dark'} />}
       {hasHeaderBlock && <View style={styles.headerBackdrop} />}
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

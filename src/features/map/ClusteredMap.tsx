@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../components/ui';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
@@ -67,7 +67,14 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
     return t('map.cluster', { count: cluster.pointCount, worst });
   }
 
+  function handleMapPress(): void {
+    Keyboard.dismiss();
+    closeCard();
+  }
+
   function handleMarkerPress(key: string): void {
+    // The keyboard of a search field above the map would cover the card.
+    Keyboard.dismiss();
     const markerItems = markers.find((marker) => marker.key === key)?.items ?? [];
     const [firstItem] = markerItems;
     if (!firstItem) return;
@@ -98,7 +105,7 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
           props.onRegionChange?.(region);
         }}
         onMarkerPress={handleMarkerPress}
-        onMapPress={closeCard}
+        onMapPress={handleMapPress}
       />
       <View style={styles.top}>
         {props.overlay}
