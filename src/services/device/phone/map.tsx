@@ -13,9 +13,27 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Android's marker ignores `icon`, and on iOS `image` is drawn through a view. */
 const IMAGE_PROP_NAME = Platform.OS === 'ios' ? 'icon' : 'image';
 
+/** Long enough for the map to draw a new marker's view once. */
+export const VIEW_TRACKING_MS = 500;
+
+/**
+ * A tracked view is rasterized on every frame. On iOS the library ignores `tracksViewChanges` until the marker is on
+ * the map, so it starts as true there and takes effect as a change.
+ */
+function useIsViewTracked(hasView: boolean): boolean {
+  const [isTracked, setIsTracked] = useState(hasView && Platform.OS === 'ios');
+  useEffect(() => {
+    if (!isTracked) return;
+    const timer = setTimeout(() => setIsTracked(false), VIEW_TRACKING_MS);
+    return () => clearTimeout(timer);
+  }, [isTracked]);
+  return isTracked;
+}
+
 const PhoneMarker = memo(
   function PhoneMarker({ marker, title }: { marker: MapMarker; title: string | undefined }): ReactElement {
     const { key, lat, lng, graphic, zIndex } = marker;
+    const isViewTracked = useIsViewTracked('view' in graphic);
     return (
       <Marker
         identifier={key}
@@ -23,7 +41,7 @@ const PhoneMarker = memo(
         anchor={CENTER_ANCHOR}
         zIndex={zIndex}
         title={title}
-        tracksViewChanges={false}
+        tracksViewChanges={isViewTracked}
         {...('image' in graphic && { [IMAGE_PROP_NAME]: graphic.image })}
       >
         {'view' in graphic ? graphic.view : null}

@@ -6,7 +6,7 @@ import { THAILAND_REGION } from '../../../../lib/region';
 import { ThemeProvider, type ColorScheme } from '../../../../theme';
 import { MAP_COLORS } from '../../../../theme/mapColors';
 import type { MapMarker, MapViewProps } from '../../map';
-import { PhoneMapView } from '../map';
+import { PhoneMapView, VIEW_TRACKING_MS } from '../map';
 
 // Only the native side is replaced; the JavaScript of react-native-maps runs.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
@@ -142,9 +142,18 @@ describe('PhoneMapView', () => {
     expect(getNativeMarker('point').children).toEqual([]);
   });
 
-  it('tracks the view of no marker', async () => {
+  it("starts by tracking a cluster's view on iOS only, which ignores an initial false", async () => {
+    await renderMap({ markers: [CLUSTER_MARKER] });
+    emitNativeEvent('onMapReady');
+
+    expect(getNativeMarker('cluster').props.tracksViewChanges).toBe(Platform.OS === 'ios');
+  });
+
+  it('tracks the view of no marker once it is drawn', async () => {
     await renderMap({ markers: [POINT_MARKER, CLUSTER_MARKER] });
     emitNativeEvent('onMapReady');
+
+    act(() => jest.advanceTimersByTime(VIEW_TRACKING_MS));
 
     expect(['point', 'cluster'].map((key) => getNativeMarker(key).props.tracksViewChanges)).toEqual([false, false]);
   });
