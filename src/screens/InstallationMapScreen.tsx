@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FilterChips, ScreenContainer, SearchField } from '../components/ui';
+import { FilterChips, HiddenHeading, ScreenContainer, SearchField } from '../components/ui';
 import { InstallationMap } from '../features/installations/InstallationMap';
 import { SYSTEM_TYPES } from '../features/systems/systemTypes';
 import { useSiteSearchText } from '../hooks/staff/useSiteSearchText';
@@ -17,6 +17,7 @@ export function InstallationMapScreen(): ReactElement {
   return (
     <ScreenContainer>
       <View style={styles.controls}>
+        <HiddenHeading title={t('common.tabs.map')} />
         <SearchField value={text} onChangeText={setText} placeholder={t('staff.sites.searchPlaceholder')} />
         <FilterChips
           label={t('staff.filter.systemType')}

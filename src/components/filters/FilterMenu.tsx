@@ -81,6 +81,12 @@ export function FilterMenu({
 
 const styles = StyleSheet.create({
   options: { flexShrink: 1 },
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
+  },
   optionLabel: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { spacing, useTheme, type Tone } from '../../theme';
 import { CardContainer } from './CardContainer';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface CalloutProps {
   tone: Tone;
@@ -12,30 +13,46 @@ interface CalloutProps {
   title: string;
   message?: string;
   onPress?: () => void;
+  /** Shows what `onPress` does. */
+  actionIcon?: IconName;
 }
 
-/** A tinted card that states a verdict. */
-export function Callout({ tone, icon, title, message, onPress }: CalloutProps): ReactElement {
+/** A tinted card that states a verdict. In a compact layout, the message takes the card's full width. */
+export function Callout({
+  tone,
+  icon,
+  title,
+  message,
+  onPress,
+  actionIcon = 'chevron-forward',
+}: CalloutProps): ReactElement {
   const { foreground } = useTheme().tones[tone];
+  const isCompact = useIsCompactLayout();
+  const messageText = message ? (
+    <Typography variant="label" tone={tone}>
+      {message}
+    </Typography>
+  ) : null;
   return (
     <CardContainer tone={tone} onPress={onPress} style={styles.card}>
-      <Icon name={icon} size={24} color={foreground} />
-      <View style={styles.text}>
-        <Typography variant={onPress ? 'bodyStrong' : 'heading'} tone={tone}>
-          {title}
-        </Typography>
-        {message ? (
-          <Typography variant="label" tone={tone}>
-            {message}
+      <View style={[styles.row, isCompact && styles.compactRow]}>
+        <Icon name={icon} size={24} color={foreground} />
+        <View style={styles.text}>
+          <Typography variant="bodyStrong" tone={tone}>
+            {title}
           </Typography>
-        ) : null}
+          {!isCompact && messageText}
+        </View>
+        {onPress && <Icon name={actionIcon} size={18} color={foreground} />}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color={foreground} />}
+      {isCompact && messageText}
     </CardContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  compactRow: { gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function Chip({ label, isSelected, trailingIcon, ...touchableProps }: Chi
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ export function EmptyStateView({ icon, title, message, children }: EmptyStateVie
       <View style={styles.iconCircle}>
         <Icon name={icon} size={28} color={colors.accent} />
       </View>
-      <Typography variant="bodyStrong" align="center" style={styles.title}>
+      <Typography variant="bodyStrong" role="heading" align="center" style={styles.title}>
         {title}
       </Typography>
       {message ? (

@@ -28,12 +28,12 @@ export function HeaderBlock({ caption, action, children }: HeaderBlockProps): Re
   );
 }
 
-/** A figure inside the header block. Tiles in a row share its width. */
+/** A figure inside the header block. Tiles in a wrapping row share its spare width. */
 export function HeaderStat({ value, label }: { value: string; label: string }): ReactElement {
   const styles = useStyles();
   return (
     <View accessible style={styles.stat}>
-      <Typography variant="title" color="onHeader" numberOfLines={1} adjustsFontSizeToFit>
+      <Typography variant="title" color="onHeader">
         {value}
       </Typography>
       <Typography variant="caption" color="onHeaderSecondary">
@@ -59,7 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   action: { marginRight: -ICON_BUTTON_INSET },
   content: { gap: spacing.md },
   stat: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 76,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

@@ -6,6 +6,7 @@ import type { ChoiceProps } from './FilterChips';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** A single choice among two or three options, all visible at once. */
 export function SegmentedControl<Value extends string | number>({
@@ -16,8 +17,9 @@ export function SegmentedControl<Value extends string | number>({
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isTextLarge && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -45,13 +47,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.card, backgroundColor: colors.input },
+  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.input },
+  wrappingTrack: { flexWrap: 'wrap' },
   equalWidth: { flexBasis: 0 },
-  target: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.control,
   },
   selectedSegment: { backgroundColor: colors.text },

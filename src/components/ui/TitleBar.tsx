@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { IconName } from './Icon';
 import { ICON_BUTTON_INSET, IconButton } from './IconButton';
 import { IconLabel } from './IconLabel';
+import { shortenName } from './shortenName';
 import { Typography } from './Typography';
 import { useIsCompactLayout } from './useIsCompactLayout';
 
@@ -41,7 +42,7 @@ export function TitleBar({ title, subtitle, subtitleIcon, onBack, children }: Ti
           maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}
         >
-          {title}
+          {shortenName(title)}
         </Typography>
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
@@ -58,9 +59,10 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   back: { marginLeft: -spacing.lg },
-  title: { flex: 1, paddingVertical: spacing.xs },
+  // The margin keeps a second line clear of the subtitle.
+  title: { flex: 1, marginVertical: 7 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -ICON_BUTTON_INSET },
   // The subtitle runs under the actions and overlaps their touch targets.
   subtitle: { marginTop: -spacing.sm, paddingBottom: spacing.xs, pointerEvents: 'none' },
-  indentedSubtitle: { marginLeft: MIN_TOUCH_SIZE - spacing.lg },
+  indentedSubtitle: { marginLeft: MIN_TOUCH_SIZE - spacing.lg, marginRight: -ICON_BUTTON_INSET },
 });

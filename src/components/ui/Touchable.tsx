@@ -7,10 +7,11 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A Pressable with the button role and the app's pressed and disabled appearance. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

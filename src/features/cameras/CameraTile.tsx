@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Touchable, Typography } from '../../components/ui';
+import { shortenName, Touchable, Typography } from '../../components/ui';
 import { useLanguage } from '../../hooks/useLanguage';
 import { joinDetails } from '../../lib/format';
 import type { Camera } from '../../services/api/types';
@@ -13,6 +13,9 @@ import { useCameraPlayback, type CameraListStatus } from './useCameraPlayback';
 import { useIsVisible } from './useIsVisible';
 
 export const PICTURE_ASPECT_RATIO = 16 / 9;
+
+/** A tile cannot widen, so larger text would only cut the names. Full screen shows them too. */
+const MAX_CAPTION_SCALES: Record<PictureSize, number> = { small: 1.1, medium: 1.4, large: 2 };
 
 interface CameraTileProps {
   camera: Camera;
@@ -32,6 +35,7 @@ export function CameraTile({ camera, listStatus, size, showsSite, onPress }: Cam
   const isSmall = size === 'small';
   const title = showsSite ? getSiteName(camera, language) : camera.name;
   const subtitle = showsSite ? joinDetails([camera.name, isSmall ? null : camera.roadNo]) : null;
+  const maxCaptionScale = MAX_CAPTION_SCALES[size];
   const { label, detail } = playback.description;
 
   return (
@@ -45,11 +49,15 @@ export function CameraTile({ camera, listStatus, size, showsSite, onPress }: Cam
         <CameraStatusOverlay playback={playback} size={size} />
       </View>
       <View style={isSmall ? styles.smallCaption : styles.caption}>
-        <Typography variant={isSmall ? 'captionStrong' : 'labelStrong'} numberOfLines={2}>
-          {title}
+        <Typography
+          variant={isSmall ? 'captionStrong' : 'labelStrong'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxCaptionScale}
+        >
+          {shortenName(title)}
         </Typography>
         {subtitle && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          <Typography variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={maxCaptionScale}>
             {subtitle}
           </Typography>
         )}

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CardContainer, Icon, Typography, useIsCompactLayout, type IconName } from '../../components/ui';
 import { spacing, useTheme, type Tone } from '../../theme';
 
+/** Keeps the longest title word on one line. Large text in the card shares it, so the title stays the largest. */
+export const MAX_TITLE_SCALE = 1.4;
+
 interface ConditionCardProps {
   caption: string;
   icon: IconName;
@@ -26,7 +29,7 @@ export function ConditionCard({ caption, icon, tone, title, children }: Conditio
         <Typography
           variant={isCompact ? 'headline' : 'display'}
           tone={tone}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}
         >
           {title}

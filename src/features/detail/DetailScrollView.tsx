@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ConnectivityBanner, ScreenScrollView } from '../../components/ui';
+import { ConnectivityBanner, ScreenScrollView, shortenName, Typography } from '../../components/ui';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Resource } from '../../hooks/useResource';
+import { getLocalizedName } from '../../lib/format';
 import type { Point } from '../../services/api/types';
 import { PointLinks } from './PointLinks';
 
@@ -17,10 +19,16 @@ interface DetailScrollViewProps extends Omit<DetailViewProps<unknown>, 'reading'
   children: ReactNode;
 }
 
-/** The body of Point Detail: one banner, a layer's cards, and the links. */
+/** The body of Point Detail: the name if the title shortens it, one banner, a layer's cards, and the links. */
 export function DetailScrollView({ point, resource, history, children }: DetailScrollViewProps): ReactElement {
+  const name = getLocalizedName(point, useLanguage());
   return (
     <ScreenScrollView onRefresh={() => Promise.all([resource.refresh(), history?.refresh()])}>
+      {shortenName(name) !== name && (
+        <Typography variant="label" color="textSecondary">
+          {name}
+        </Typography>
+      )}
       <ConnectivityBanner resource={resource.failure === null && history ? history : resource} />
       {children}
       <PointLinks point={point} />

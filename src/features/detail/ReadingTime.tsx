@@ -19,9 +19,11 @@ export function ReadingTime({ readAt, labelKey = 'points.readAt', tone }: Readin
   const { t, language, now } = useDisplayContext();
   const isStale = isReadingStale(readAt, now);
   const ageMs = now - toEpochMs(readAt);
+  const age = ageMs < MINUTE_MS ? t('points.justNow') : t('points.timeAgo', { duration: formatDuration(ageMs, t) });
   const text = joinDetails([
     t(isStale ? 'common.lastUpdated' : labelKey, { time: formatTimestamp(readAt, now, language) }),
-    ageMs < MINUTE_MS ? t('points.justNow') : t('points.timeAgo', { duration: formatDuration(ageMs, t) }),
+    // With no-break spaces, the line wraps before the age and not inside it.
+    age.replace(/ /g, '\u00A0'),
   ]);
   return <IconLabel icon={isStale ? 'time-outline' : undefined} tone={tone} text={text} />;
 }

@@ -51,12 +51,10 @@ function DeviceFigures({ home }: { home: StaffHome | undefined }): ReactElement 
   const { t } = useDisplayContext();
   return (
     <View style={styles.figures}>
-      <View style={styles.wideFigure}>
-        <HeaderStat
-          label={t('staff.deviceStatus.online')}
-          value={home ? formatOnlineShare(home.deviceCounts.online, home.faultyDevices.length) : UNKNOWN_FIGURE}
-        />
-      </View>
+      <HeaderStat
+        label={t('staff.deviceStatus.online')}
+        value={home ? formatOnlineShare(home.deviceCounts.online, home.faultyDevices.length) : UNKNOWN_FIGURE}
+      />
       {(['offline', 'fault'] as const).map((status) => (
         <HeaderStat
           key={status}
@@ -71,7 +69,5 @@ function DeviceFigures({ home }: { home: StaffHome | undefined }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.sm },
-  // A percentage needs more width than a count on a narrow phone.
-  wideFigure: { flex: 1.5, flexDirection: 'row' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

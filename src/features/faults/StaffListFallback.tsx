@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyStateView, ResourceFallback } from '../../components/ui';
 import { useAreaCodes } from '../../hooks/staff/useAreaCodes';
 import type { Resource } from '../../hooks/useResource';
+import { OpenMapButton } from './OpenMapButton';
 
 interface StaffListFallbackProps {
   resource: Resource<unknown>;
@@ -18,5 +19,9 @@ export function StaffListFallback({ resource, skeleton, children }: StaffListFal
   const areaCodes = useAreaCodes();
   if (resource.data === undefined) return <ResourceFallback resource={resource} skeleton={skeleton} />;
   if (areaCodes.length > 0) return children;
-  return <EmptyStateView icon="map-outline" title={t('staff.noAreas')} message={t('staff.noAreasHint')} />;
+  return (
+    <EmptyStateView icon="map-outline" title={t('staff.noAreas')} message={t('staff.noAreasHint')}>
+      <OpenMapButton />
+    </EmptyStateView>
+  );
 }

@@ -6,7 +6,7 @@ import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { formatNumber } from '../../lib/format';
 import type { FloodSummary, FloodTrend, Point } from '../../services/api/types';
 import { spacing } from '../../theme';
-import { ConditionCard } from '../detail/ConditionCard';
+import { ConditionCard, MAX_TITLE_SCALE } from '../detail/ConditionCard';
 import { ReadingTime } from '../detail/ReadingTime';
 import { describePoint } from '../points/describePoint';
 import { formatWaterDepth } from '../points/describeReading';
@@ -35,7 +35,7 @@ export function FloodCard({ point, reading }: { point: Point; reading: FloodSumm
     <ConditionCard caption={t('points.kind.flood')} icon="water" tone={tone} title={statusLabel ?? valueText}>
       <View style={styles.summaryRow}>
         {summary !== '' && (
-          <Typography variant="title" tone={tone} style={styles.summary}>
+          <Typography variant="title" tone={tone} maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.summary}>
             {summary}
           </Typography>
         )}

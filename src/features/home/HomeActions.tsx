@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Touchable, Typography, useIsCompactLayout } from '../../components/ui';
+import { Button, Icon, Touchable, Typography, useIsCompactLayout, useIsTextLarge } from '../../components/ui';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
 
 /** The search bar, which opens the Search tab, and the Near me button. */
@@ -13,15 +13,16 @@ export function HomeActions(): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.actions, !isCompact && styles.row]}>
+    <View style={[styles.actions, !isTextLarge && styles.row]}>
       <Touchable
         onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
-        style={[styles.searchBar, !isCompact && styles.fill]}
+        style={[styles.searchBar, !isTextLarge && styles.fill]}
       >
         <Icon name="search-outline" color={colors.onHeaderSecondary} />
         <Typography variant="label" color="onHeaderSecondary" style={styles.fill}>
-          {t('home.searchPlaceholder')}
+          {t(isCompact ? 'common.tabs.search' : 'home.searchPlaceholder')}
         </Typography>
       </Touchable>
       <Button

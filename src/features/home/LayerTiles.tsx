@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CardContainer, Icon, Typography } from '../../components/ui';
+import { CardContainer, Icon, Typography, useIsTextLarge } from '../../components/ui';
 import { spacing, useTheme } from '../../theme';
 import { LAYER_ICONS, LAYERS } from '../points/layers';
-
-/** Above this text scale, the labels need two columns instead of three. */
-const THREE_COLUMN_MAX_FONT_SCALE = 1.2;
 
 export function LayerTiles(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > THREE_COLUMN_MAX_FONT_SCALE ? '40%' : '30%';
+  // Two columns or three.
+  const flexBasis = useIsTextLarge() ? '40%' : '30%';
   return (
     <View style={styles.grid}>
       {LAYERS.map((layer) => (

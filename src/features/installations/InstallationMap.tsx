@@ -2,12 +2,13 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NoticeBanner, ResourceFallback, SkeletonGroup, SkeletonLoader } from '../../components/ui';
+import { FailureView, NoticeBanner, ScreenScrollView, SkeletonGroup, SkeletonLoader } from '../../components/ui';
 import { useSites } from '../../hooks/staff/useSites';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getLocalizedName, joinDetails } from '../../lib/format';
 import { fitRegion } from '../../lib/region';
 import type { SystemType } from '../../services/api/types';
+import { FLOATING_SHADOW } from '../../theme';
 import { StaffNotices } from '../faults/StaffNotices';
 import { useOnlineTone, useStatusAge } from '../faults/useStatusAge';
 import { ClusteredMap } from '../map/ClusteredMap';
@@ -65,8 +66,15 @@ export const InstallationMap = memo(function InstallationMap({
     return t(icon === 'ok' ? 'staff.systems.onlineCount' : 'staff.map.staleCount', { count });
   }
 
+  if (!allSites.data && allSites.failure) {
+    return (
+      <ScreenScrollView>
+        <FailureView cause={allSites.failure} onRetry={allSites.refresh} />
+      </ScreenScrollView>
+    );
+  }
   // The map opens on the user's own sites, so it waits for them too.
-  if (!allSites.data || ownSites.isLoading) return <ResourceFallback resource={allSites} skeleton={<MapSkeleton />} />;
+  if (!allSites.data || ownSites.isLoading) return <MapSkeleton />;
 
   return (
     <>
@@ -90,11 +98,15 @@ export const InstallationMap = memo(function InstallationMap({
         initialRegion={ownRegion}
         overlay={
           <>
-            <StaffNotices resource={matches.data ? matches : { ...allSites, failure: matches.failure }} />
+            <StaffNotices
+              resource={matches.data ? matches : { ...allSites, failure: matches.failure }}
+              style={FLOATING_SHADOW}
+            />
             {matches.data && items.length === 0 && (
               <NoticeBanner
                 icon="search-outline"
                 tone="accent"
+                style={FLOATING_SHADOW}
                 message={
                   isSearching && matches.data.length === 0
                     ? t('staff.map.noMatch', { text: searchText })

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FilterChips, IconButton, SearchField, useIsCompactLayout } from '../../components/ui';
+import { Button, FilterChips, HiddenHeading, IconButton, SearchField, useIsCompactLayout } from '../../components/ui';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { LAYERS } from '../points/layers';
 import { ScopeChip } from './ScopeChip';
@@ -31,6 +31,7 @@ export function LayerMapHeader({ state, onChange }: LayerMapHeaderProps): ReactE
   };
   return (
     <View style={styles.header}>
+      <HiddenHeading title={t('common.tabs.map')} />
       <View style={styles.row}>
         {state.scope ? (
           <ScopeChip scope={state.scope} onClear={() => onChange({ scope: null })} />

@@ -7,11 +7,14 @@ import { FAILURE_DISPLAYS } from '../../components/ui/failureDisplays';
 import type { FailureCause, Resource } from '../../hooks/useResource';
 import { createThemedStyles, FLOATING_SHADOW, radii, spacing } from '../../theme';
 
+/** A hint covers the map, so it grows less than body text does. */
+const MAX_HINT_SCALE = 1.4;
+
 function MapHint({ icon, text }: { icon: IconName; text: string }): ReactElement {
   const styles = useStyles();
   return (
     <View role="status" style={styles.hint}>
-      <IconLabel icon={icon} text={text} />
+      <IconLabel icon={icon} text={text} maxFontSizeMultiplier={MAX_HINT_SCALE} />
     </View>
   );
 }
@@ -20,7 +23,16 @@ function MapFailure({ cause, onRetry }: { cause: FailureCause; onRetry: () => vo
   const { t } = useTranslation();
   const { icon, titleKey } = FAILURE_DISPLAYS[cause];
   useAnnouncement(t(titleKey));
-  return <Callout tone="warning" icon={icon} title={t(titleKey)} message={t('common.retry')} onPress={onRetry} />;
+  return (
+    <Callout
+      tone="warning"
+      icon={icon}
+      title={t(titleKey)}
+      message={t('common.retry')}
+      actionIcon="refresh"
+      onPress={onRetry}
+    />
+  );
 }
 
 interface MapStatusOverlayProps {

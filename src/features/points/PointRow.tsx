@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
-import { ListItem, Typography } from '../../components/ui';
+import { ListItem } from '../../components/ui';
 import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { useProvinceName } from '../../hooks/useOverview';
 import { getLocalizedName, joinDetails } from '../../lib/format';
@@ -40,16 +40,8 @@ export const PointRow = memo(function PointRow({
       title={getLocalizedName(point, context.language)}
       subtitle={showsLocation ? `${location}\n${display.summaryText}` : display.summaryText}
       hasWideSubtitle={showsLocation}
-      trailing={
-        <>
-          <PointStatusBadge display={display} />
-          {detail ? (
-            <Typography variant="caption" color="textSecondary" align="right">
-              {detail}
-            </Typography>
-          ) : null}
-        </>
-      }
+      trailing={<PointStatusBadge display={display} />}
+      detail={detail}
       onPress={() => onPress(point.id)}
     />
   );

@@ -45,10 +45,17 @@ const FRACTION_DIGITS: Record<MetricUnit, number> = {
 };
 const UNITLESS_FRACTION_DIGITS = 2;
 
-/** An unknown metric shows as written. */
+/** Writes "axleSpacingM" or "axle_spacing_m" as "Axle spacing m". */
+function formatIdentifier(identifier: string): string {
+  const words = identifier
+    .replace(/([a-z])([A-Z])(?![A-Z])/g, (_match, last: string, first: string) => `${last} ${first.toLowerCase()}`)
+    .replace(/_/g, ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 export function getMetricName(metric: string, t: TFunction): string {
   const knownMetric = KNOWN_METRICS.find((candidate) => candidate === metric);
-  return knownMetric ? t(`staff.stats.metric.${knownMetric}`) : metric;
+  return knownMetric ? t(`staff.stats.metric.${knownMetric}`) : formatIdentifier(metric);
 }
 
 export function formatMetricValue(value: number, unit: MetricUnit | null, t: TFunction): string {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { useSites } from '../../hooks/staff/useSites';
 import type { SystemType } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { LIST_WINDOW_SIZE } from '../faults/listWindow';
+import { OpenMapButton } from '../faults/OpenMapButton';
 import { StaffListFallback } from '../faults/StaffListFallback';
 import { StaffNotices } from '../faults/StaffNotices';
 import { useOnlineTone } from '../faults/useStatusAge';
@@ -55,14 +55,20 @@ export const SiteList = memo(function SiteList({ systemType, searchText, onClear
       ListEmptyComponent={
         <StaffListFallback resource={resource}>
           {searchText === '' && allSites?.length === 0 ? (
-            <NoSitesView />
+            <EmptyStateView icon="map-outline" title={t('staff.systems.noSites')} message={t('staff.sites.emptyHint')}>
+              <OpenMapButton />
+            </EmptyStateView>
           ) : (
             <EmptyStateView
               icon="search-outline"
               title={t('staff.sites.noMatch')}
               message={allSites?.length === 0 ? t('staff.sites.noMatchHint') : undefined}
             >
-              <Button variant="secondary" label={t('staff.filter.clear')} onPress={clearFilters} />
+              <Button
+                variant="secondary"
+                label={t(allSites?.length === 0 ? 'search.clear' : 'staff.filter.clear')}
+                onPress={clearFilters}
+              />
             </EmptyStateView>
           )}
         </StaffListFallback>
@@ -75,19 +81,5 @@ export const SiteList = memo(function SiteList({ systemType, searchText, onClear
     />
   );
 });
-
-function NoSitesView(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyStateView icon="map-outline" title={t('staff.systems.noSites')} message={t('staff.sites.emptyHint')}>
-      <Button
-        variant="secondary"
-        label={t('staff.sites.openMap')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'InstallationMap' }, { pop: true })}
-      />
-    </EmptyStateView>
-  );
-}
 
 const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

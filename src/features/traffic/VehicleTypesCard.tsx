@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CardContainer, CardHeading, Typography } from '../../components/ui';
+import { CardContainer, CardHeading, Typography, useIsTextLarge } from '../../components/ui';
 import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { formatNumber } from '../../lib/format';
 import { isReadingStale } from '../../lib/staleness';
@@ -11,13 +11,10 @@ import { MARKER_COLORS, spacing, useTheme } from '../../theme';
 import { ProportionBar } from './ProportionBar';
 import { listVehicleShares } from './vehicleShares';
 
-/** Above this text scale, the figures leave no room for a bar beside them. */
-const INLINE_BAR_MAX_FONT_SCALE = 1.15;
-
 export function VehicleTypesCard({ detail }: { detail: TrafficDetail }): ReactElement | null {
   const { t, now } = useDisplayContext();
   const { colors } = useTheme();
-  const isBarInline = useWindowDimensions().fontScale <= INLINE_BAR_MAX_FONT_SCALE;
+  const isBarInline = !useIsTextLarge();
   const shares = listVehicleShares(detail.byType, t);
   if (shares.length === 0) return null;
 
@@ -42,7 +39,12 @@ export function VehicleTypesCard({ detail }: { detail: TrafficDetail }): ReactEl
               >
                 {formatNumber(vehicleCount)}
               </Typography>
-              <Typography variant="caption" color="textSecondary" align="right" style={styles.percent}>
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                align="right"
+                style={[styles.percent, !isBarInline && styles.widePercent]}
+              >
                 {`${formatNumber(fraction * 100)}%`}
               </Typography>
             </View>
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   count: { minWidth: 44 },
   percent: { minWidth: 32 },
+  widePercent: { minWidth: 64 },
 });

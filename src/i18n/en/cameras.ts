@@ -24,9 +24,9 @@ export const cameras = {
     cameraCount_other: '{{count, number}} cameras',
     offlineCount: '{{count, number}} offline',
     allOnline: 'All online',
-    noMatch: 'No cameras on a road matching “{{text}}”.',
+    noMatch: 'No cameras on a road matching “{{text}}”',
     showAll: 'Show all cameras',
-    empty: 'There are no cameras in your area.',
+    empty: 'No cameras in your area',
     openSystems: 'See other systems',
   },
   viewer: {
@@ -37,7 +37,7 @@ export const cameras = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     openSite: 'Site details',
-    missing: 'This camera is no longer available.',
+    missing: 'This camera is no longer available',
     close: 'Back to cameras',
   },
 };

@@ -113,7 +113,7 @@ export const points = {
     road: 'Everything on {{roadNo}}',
     roadHint: 'Floods, traffic and signs by kilometre',
     hotline: 'Call the road hotline',
-    hotlineHint: 'Report or ask about this road · {{number}}',
+    hotlineHint: '{{number}} · Report or ask about this road',
     callFailed: 'This device can’t make calls. The hotline is {{number}}.',
   },
   share: {

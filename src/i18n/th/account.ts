@@ -10,7 +10,7 @@ export const account: typeof english = {
   showPassword: 'แสดงรหัสผ่าน',
   hidePassword: 'ซ่อนรหัสผ่าน',
   signIn: 'เข้าสู่ระบบ',
-  forgotPassword: 'ลืมรหัสผ่าน? ตั้งรหัสใหม่ได้ที่ระบบเว็บ หรือติดต่อผู้ดูแลระบบ',
+  forgotPassword: 'หากลืมรหัสผ่าน ตั้งใหม่ได้ที่ระบบเว็บ\nหรือติดต่อผู้ดูแลระบบ',
   usernameRequired: 'กรอกชื่อผู้ใช้',
   passwordRequired: 'กรอกรหัสผ่าน',
   failure: {
@@ -24,6 +24,6 @@ export const account: typeof english = {
   publicView: 'มุมมองประชาชน',
   publicViewHint: 'ดูแบบที่ผู้ใช้ทางเห็น โดยไม่ต้องออกจากระบบ',
   signOut: 'ออกจากระบบ',
-  signOutTitle: 'ออกจากระบบ?',
+  signOutTitle: 'ออกจากระบบหรือไม่',
   signOutMessage: 'ข้อมูลเจ้าหน้าที่ทั้งหมดจะถูกลบจากเครื่องนี้ ส่วนจุดที่ปักหมุดยังอยู่',
 };

@@ -5,7 +5,7 @@ export const map: typeof english = {
   layers: 'ประเภทข้อมูล',
   showList: 'รายการ',
   showMap: 'แผนที่',
-  fitAll: 'ย่อแผนที่ให้เห็นทุกจุด',
+  fitAll: 'ปรับแผนที่ให้เห็นทุกจุด',
   cluster: 'กลุ่ม {{count, number}} จุด ในนี้มี{{worst}}',
   coLocated: '{{count, number}} จุดในตำแหน่งนี้',
   search: {
@@ -17,7 +17,7 @@ export const map: typeof english = {
   legend: {
     label: 'จุดที่เห็นบนแผนที่',
     flooded: 'น้ำท่วม {{count, number}}',
-    staleFlood: 'ท่วมเมื่อวัดครั้งล่าสุด {{count, number}}',
+    staleFlood: 'วัดล่าสุดยังท่วม {{count, number}}',
     watch: 'เฝ้าระวัง {{count, number}}',
     normal: 'ปกติ {{count, number}}',
     heavy: 'รถมาก {{count, number}}',
@@ -55,7 +55,7 @@ export const map: typeof english = {
     lighting: 'ตู้ไฟส่องสว่าง',
   },
   empty: 'ยังไม่มี{{layer}}',
-  emptyHere: 'ที่นี่ไม่มี{{layer}}',
+  emptyHere: 'ไม่มี{{layer}}ในบริเวณนี้',
   emptyHint: 'ลองเลือกข้อมูลประเภทอื่น',
   showEverywhere: 'ดูทั้งประเทศ',
 };

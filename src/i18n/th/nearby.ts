@@ -9,11 +9,11 @@ export const nearby: typeof english = {
   emptyHint: 'แอปมีข้อมูลเฉพาะทางหลวงชนบท',
   openList: 'ดู{{layer}}ทั้งหมด',
   verdict: {
-    impassable: '{{roadNo}} ผ่านไม่ได้ ห่าง {{distance}}',
-    flooded: '{{roadNo}} น้ำท่วม ห่าง {{distance}}',
-    staleImpassable: '{{roadNo}} วัดครั้งล่าสุดผ่านไม่ได้ ห่าง {{distance}}',
-    staleFlooded: '{{roadNo}} วัดครั้งล่าสุดน้ำท่วม ห่าง {{distance}}',
-    watch: '{{roadNo}} เฝ้าระวังน้ำท่วม ห่าง {{distance}}',
+    impassable: '{{roadNo}} ผ่านไม่ได้ ห่าง\u00A0{{distance}}',
+    flooded: '{{roadNo}} น้ำท่วม ห่าง\u00A0{{distance}}',
+    staleImpassable: '{{roadNo}} วัดครั้งล่าสุดผ่านไม่ได้ ห่าง\u00A0{{distance}}',
+    staleFlooded: '{{roadNo}} วัดครั้งล่าสุดน้ำท่วม ห่าง\u00A0{{distance}}',
+    watch: '{{roadNo}} เฝ้าระวังน้ำท่วม ห่าง\u00A0{{distance}}',
   },
   offset: '{{distance}}\n{{direction}}',
   direction: {
@@ -28,11 +28,11 @@ export const nearby: typeof english = {
   },
   location: {
     askTitle: 'ดูสภาพถนนรอบตัวคุณ',
-    askMessage: 'หลักกิโลใช้ตำแหน่งของคุณคำนวณว่าแต่ละจุดอยู่ห่างแค่ไหน โดยคำนวณในเครื่องนี้ ไม่ส่งออกและไม่บันทึกตำแหน่งของคุณ',
+    askMessage: 'แอปใช้ตำแหน่งเพื่อบอกว่าน้ำท่วมและจุดอื่น ๆ อยู่ห่างแค่ไหน โดยไม่ส่งและไม่บันทึกตำแหน่งของคุณ',
     allow: 'ใช้ตำแหน่งของฉัน',
     search: 'ค้นหาแทน',
     deniedTitle: 'ยังไม่ได้อนุญาตให้ใช้ตำแหน่ง',
-    deniedMessage: 'หลักกิโลจึงบอกไม่ได้ว่ามีอะไรอยู่ใกล้คุณ แต่ยังค้นหาด้วยถนน จังหวัด หรือสถานที่ได้',
+    deniedMessage: 'แอปจึงบอกไม่ได้ว่ามีอะไรอยู่ใกล้คุณ แต่ยังค้นหาด้วยถนน จังหวัด หรือสถานที่ได้',
     openSettings: 'เปิดการตั้งค่า',
     servicesOffTitle: 'โทรศัพท์ปิดบริการตำแหน่งอยู่',
     servicesOffMessage: 'เปิดบริการตำแหน่งในการตั้งค่าของโทรศัพท์ แล้วกลับมาที่หน้านี้',
@@ -40,6 +40,6 @@ export const nearby: typeof english = {
     unavailableMessage: 'ย้ายไปที่โล่งแจ้ง แล้วลองอีกครั้ง',
     locating: 'กำลังหาตำแหน่งของคุณ…',
     approximateTitle: 'ตำแหน่งโดยประมาณ',
-    approximateMessage: 'ระยะทางอาจคลาดเคลื่อนหลายกิโลเมตร เปิดตำแหน่งที่แม่นยำได้ในการตั้งค่า',
+    approximateMessage: 'ระยะทางอาจคลาดเคลื่อนหลาย กม. แตะเพื่อเปิดตำแหน่งที่แม่นยำ',
   },
 };

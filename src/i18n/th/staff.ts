@@ -10,7 +10,7 @@ export const staff: typeof english = {
   statusNeverChecked: 'ระบบเว็บยังไม่เคยรายงานสถานะอุปกรณ์',
   since: 'ตั้งแต่ {{time}}',
   cameraNamed: 'กล้อง {{name}}',
-  siteDown: 'อุปกรณ์ทั้งหมดของจุดนี้ใช้งานไม่ได้',
+  siteDown: 'อุปกรณ์ดับทั้งจุดติดตั้ง',
   siteDownHint: 'ตรวจสอบไฟฟ้าหรือเครือข่ายก่อน',
   deviceStatus: {
     online: 'ออนไลน์',
@@ -23,9 +23,9 @@ export const staff: typeof english = {
   },
   systemType: {
     cctv: 'กล้องวงจรปิด',
-    incident: 'ตรวจจับอุบัติการณ์',
+    incident: 'ตรวจจับเหตุ',
     counting: 'นับปริมาณจราจร',
-    signal: 'สัญญาณไฟจราจร',
+    signal: 'สัญญาณไฟ',
     crosswalk: 'ทางข้าม',
     lighting: 'ไฟส่องสว่าง',
     vms: 'ป้ายอัจฉริยะ',
@@ -36,7 +36,7 @@ export const staff: typeof english = {
     router: 'เราเตอร์',
     powerSupply: 'ชุดจ่ายไฟ',
     recorder: 'เครื่องบันทึกภาพ',
-    incidentDetector: 'เครื่องตรวจจับอุบัติการณ์',
+    incidentDetector: 'เครื่องตรวจจับเหตุ',
     vehicleCounter: 'เครื่องนับรถ',
     signalController: 'ตู้ควบคุมสัญญาณไฟ',
     vehicleDetector: 'เครื่องตรวจจับรถ',
@@ -113,7 +113,7 @@ export const staff: typeof english = {
     area: 'พื้นที่',
     siteId: 'รหัสจุดติดตั้ง',
     coordinates: 'พิกัด',
-    openInMaps: 'เปิดในแอปแผนที่',
+    openInMaps: 'เปิดแอปแผนที่',
     noMapsApp: 'ไม่พบแอปแผนที่ในเครื่องนี้',
   },
   stats: {
@@ -125,7 +125,7 @@ export const staff: typeof english = {
       '30d': '30 วัน',
     },
     empty: 'ไม่มีสถิติในช่วงเวลานี้',
-    emptyHint: 'จุดนี้ไม่ได้ส่งข้อมูล ลองเลือกช่วงเวลาที่ยาวขึ้น',
+    emptyHint: 'ลองเลือกช่วงเวลาที่ยาวขึ้น',
     bucket: {
       sum: {
         hour: 'ต่อชั่วโมง',
@@ -146,7 +146,7 @@ export const staff: typeof english = {
     },
     metric: {
       vehicleCount: 'ปริมาณรถ',
-      incidentCount: 'อุบัติการณ์',
+      incidentCount: 'เหตุบนถนน',
       crossingCount: 'การข้ามถนน',
       overloadCount: 'รถน้ำหนักเกิน',
       energyKwh: 'การใช้ไฟฟ้า',
@@ -185,7 +185,7 @@ export const staff: typeof english = {
   map: {
     label: 'แผนที่จุดติดตั้ง',
     roadChoice: 'ถนนที่ตรงกับคำค้น',
-    allMatches: 'ถนนที่พบทั้ง {{count, number}} สาย',
+    allMatches: 'พบถนน {{count, number}} สาย',
     outsideArea: 'จุดนี้อยู่นอกพื้นที่ของคุณ ดูรายละเอียดได้เฉพาะเจ้าหน้าที่พื้นที่ {{code}}',
     staleCount: 'ไม่มีสถานะล่าสุด {{count, number}}',
     noSites: 'ไม่มีจุดติดตั้งให้แสดง',
