@@ -14,12 +14,17 @@ async function getPermission(): Promise<LocationPermission> {
   return PERMISSIONS[state];
 }
 
+/** A prompt that was dismissed can be shown again. */
+async function getRefusal(): Promise<LocationPermission> {
+  return (await getPermission()) === 'undetermined' ? 'denied' : 'blocked';
+}
+
 /** A browser prompts only as a side effect of a position request. */
 function requestPermission(): Promise<LocationPermission> {
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
       () => resolve('granted'),
-      (error) => resolve(error.code === error.PERMISSION_DENIED ? 'blocked' : 'granted'),
+      (error) => resolve(error.code === error.PERMISSION_DENIED ? getRefusal() : 'granted'),
       { timeout: POSITION_TIMEOUT_MS },
     );
   });
