@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { THEMES } from '../src/theme';
 import {
   createCamera,
   createCameras,
@@ -8,7 +9,9 @@ import {
   launchCameraWall,
   listCommands,
 } from './support/cameraFixtures';
+import { getTimeMinutesAgo } from './support/fixtures';
 import { createProblem, neverRespond, type RecordedRequest } from './support/serverDouble';
+import { createStaffHome } from './support/staffFixtures';
 import { pressButton, pressRadio, pressTab } from './support/userActions';
 
 const CAMERAS_ON_TWO_ROADS = [
@@ -140,6 +143,15 @@ describe('states', () => {
     await launchCameraWall([]);
 
     expect(await screen.findByText('No cameras in your area')).toBeVisible();
+  });
+
+  test('a status that was not written for 2 hours is flagged and never green', async () => {
+    const home = createStaffHome([], { statusCheckedAt: getTimeMinutesAgo(121) });
+
+    await launchCameraWall(CAMERAS_ON_TWO_ROADS, { '/staff/home': home });
+
+    expect(await screen.findByText('All online')).toHaveStyle({ color: THEMES.light.tones.neutral.foreground });
+    expect(screen.getByText(/Device status was last updated/)).toBeVisible();
   });
 
   test('a failed list can be retried', async () => {

@@ -7,7 +7,7 @@ import {
   Button,
   CardRow,
   EmptyStateView,
-  ResourceView,
+  ResourceFallback,
   ScreenContainer,
   SearchField,
   SectionHeading,
@@ -18,6 +18,8 @@ import { countCamerasByRoad, findSharedRoad, summarizeCameras } from '../feature
 import { RoadCameraRow } from '../features/cameras/RoadCameraRow';
 import { WallPages, WallSkeleton } from '../features/cameras/WallPages';
 import { WallSizeControl } from '../features/cameras/WallSizeControl';
+import { StaffNotices } from '../features/faults/StaffNotices';
+import { useOnlineTone } from '../features/faults/useStatusAge';
 import { useCameras } from '../hooks/staff/useCameras';
 import { useSiteSearchText } from '../hooks/staff/useSiteSearchText';
 import { usePreferenceStore } from '../hooks/useStores';
@@ -31,6 +33,7 @@ export function CameraWallScreen(): ReactElement {
   const wallSize = usePreferenceStore((state) => state.cameraWallSize);
   const { text, setText, clearText, searchText } = useSiteSearchText();
   const { all, matches } = useCameras(searchText);
+  const onlineTone = useOnlineTone();
   const scrollProps = useScrollProps(() => Promise.all([all.refresh(), matches.refresh()]));
 
   const shownRoad = findSharedRoad(matches.data ?? []);
@@ -89,9 +92,12 @@ export function CameraWallScreen(): ReactElement {
         keyExtractor={({ roadNo }) => roadNo}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ResourceView resource={matches} skeleton={<WallSkeleton wallSize={wallSize} />}>
-              {renderCameras}
-            </ResourceView>
+            <StaffNotices resource={matches} />
+            {matches.data ? (
+              renderCameras(matches.data)
+            ) : (
+              <ResourceFallback resource={matches} skeleton={<WallSkeleton wallSize={wallSize} />} />
+            )}
             {roads.length > 0 && (
               <SectionHeading title={t(shownRoad ? 'cameras.wall.otherRoads' : 'cameras.wall.roads')} />
             )}
@@ -99,7 +105,7 @@ export function CameraWallScreen(): ReactElement {
         }
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === roads.length - 1}>
-            <RoadCameraRow road={item} onPress={selectRoad} />
+            <RoadCameraRow road={item} onlineTone={onlineTone} onPress={selectRoad} />
           </CardRow>
         )}
       />

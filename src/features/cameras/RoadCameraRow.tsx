@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem, StatusBadge } from '../../components/ui';
+import type { Tone } from '../../theme';
 import type { RoadCameraCount } from './cameraList';
 
 interface RoadCameraRowProps {
   road: RoadCameraCount;
+  onlineTone: Tone;
   onPress: (roadNo: string) => void;
 }
 
-export function RoadCameraRow({ road, onPress }: RoadCameraRowProps): ReactElement {
+export function RoadCameraRow({ road, onlineTone, onPress }: RoadCameraRowProps): ReactElement {
   const { t } = useTranslation();
   const badge =
     road.offlineCount > 0 ? (
       <StatusBadge tone="critical" label={t('cameras.wall.offlineCount', { count: road.offlineCount })} />
     ) : (
-      <StatusBadge tone="ok" label={t('cameras.wall.allOnline')} />
+      <StatusBadge tone={onlineTone} label={t('cameras.wall.allOnline')} />
     );
   return (
     <ListItem

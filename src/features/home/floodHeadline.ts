@@ -17,21 +17,34 @@ function formatReadingTime(readAt: number | null, { t, language, now }: DisplayC
   return t(isReadingStale(readAt, now) ? 'common.lastUpdated' : 'home.headline.latestReading', { time });
 }
 
+/** One current reading must not vouch for the provinces whose gauges are all silent, so those are counted. */
+function buildNoFloodHeadline(overview: readonly ProvinceOverview[], context: DisplayContext): Headline {
+  const { t, now } = context;
+  const readAt = findLatestTime(overview.map(({ latestFloodReadAt }) => latestFloodReadAt));
+  const isCurrent = readAt !== null && !isReadingStale(readAt, now);
+  const staleProvinceCount = overview.filter(
+    ({ pointCounts, latestFloodReadAt }) =>
+      pointCounts.flood > 0 && (latestFloodReadAt === null || isReadingStale(latestFloodReadAt, now)),
+  ).length;
+  const coverage =
+    isCurrent && staleProvinceCount > 0
+      ? t('home.headline.staleProvinces', { count: staleProvinceCount })
+      : t('home.headline.nationwide');
+
+  return {
+    title: t(isCurrent ? 'home.headline.noFlooding' : 'home.headline.noRecentReadings'),
+    detail: joinDetails([coverage, formatReadingTime(readAt, context)]),
+    target: { kind: 'floodList' },
+  };
+}
+
 /** The state of flooding nationwide. Stale floods still count, and stale data gives no all-clear. */
 export function buildFloodHeadline(overview: readonly ProvinceOverview[], context: DisplayContext): Headline {
   const { t, language, now } = context;
   const floods = listFloodedProvinces(overview, now);
   const [worstFlood] = floods;
 
-  if (!worstFlood) {
-    const readAt = findLatestTime(overview.map(({ latestFloodReadAt }) => latestFloodReadAt));
-    const isCurrent = readAt !== null && !isReadingStale(readAt, now);
-    return {
-      title: t(isCurrent ? 'home.headline.noFlooding' : 'home.headline.noRecentReadings'),
-      detail: joinDetails([t('home.headline.nationwide'), formatReadingTime(readAt, context)]),
-      target: { kind: 'floodList' },
-    };
-  }
+  if (!worstFlood) return buildNoFloodHeadline(overview, context);
 
   const floodedCount = floods.reduce((sum, flood) => sum + flood.floodedCount, 0);
   const staleCount = floods.reduce((sum, flood) => sum + flood.staleCount, 0);

@@ -30,6 +30,8 @@ export const home = {
     latestReading: 'Latest reading {{time}}',
     noFlooding: 'No flooding reported',
     noRecentReadings: 'No recent flood readings',
+    staleProvinces_one: 'No recent data from {{count}} province',
+    staleProvinces_other: 'No recent data from {{count}} provinces',
     nationwide: 'Rural roads nationwide',
     loadFailed: 'Flood reports didn’t load',
   },

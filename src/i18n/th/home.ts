@@ -32,6 +32,8 @@ export const home: typeof english = {
     latestReading: 'วัดล่าสุด {{time}}',
     noFlooding: 'ไม่มีรายงานน้ำท่วม',
     noRecentReadings: 'ไม่มีข้อมูลน้ำท่วมล่าสุด',
+    staleProvinces_one: '{{count}} จังหวัดไม่มีข้อมูลล่าสุด',
+    staleProvinces_other: '{{count}} จังหวัดไม่มีข้อมูลล่าสุด',
     nationwide: 'ทางหลวงชนบททั่วประเทศ',
     loadFailed: 'โหลดรายงานน้ำท่วมไม่ได้',
   },

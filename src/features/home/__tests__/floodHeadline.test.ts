@@ -38,3 +38,12 @@ it.each([staleReadAt, null])('gives no all-clear when the latest reading is from
     'No recent flood readings',
   );
 });
+
+it('counts the provinces that a report of no flooding does not cover', () => {
+  const pointCounts = { ...createProvinceOverview().pointCounts, flood: 3 };
+  const overview = [readAt, staleReadAt, null].map((latestFloodReadAt) =>
+    createProvinceOverview({ pointCounts, latestFloodReadAt }),
+  );
+
+  expect(buildFloodHeadline(overview, context).detail).toBe('No recent data from 2 provinces · Latest reading 17:55');
+});
