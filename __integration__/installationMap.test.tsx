@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { isInRegion } from '../src/lib/region';
 import type { Site } from '../src/services/api/types';
 import { createStaffUser } from './support/fixtures';
+import { isInRegion } from './support/isInRegion';
 import { launchApp } from './support/launchApp';
 import type { RecordedRequest } from './support/serverDouble';
 import { createSite, createSiteDetail, createStaffHome } from './support/staffFixtures';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { isInRegion } from '../src/lib/region';
 import type { Point } from '../src/services/api/types';
 import { createFloodPoint, createPointRoutes, createProvinceOverview, getTimeMinutesAgo } from './support/fixtures';
+import { isInRegion } from './support/isInRegion';
 import { launchApp } from './support/launchApp';
 import { createLightingPoint, createSignalPoint } from './support/layerFixtures';
 import { listRowNames, waitForStoredFloods } from './support/mapSupport';

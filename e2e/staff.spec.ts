@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { isInRegion, type MapRegion } from '../src/lib/region';
+import { isInRegion } from '../__integration__/support/isInRegion';
+import { type MapRegion } from '../src/lib/region';
 import { expect, test } from './support/fixtures';
 
 async function readMapRegion(page: Page): Promise<MapRegion> {

@@ -8,7 +8,7 @@ import { useLanguage } from './useLanguage';
 import { createPublicQuery, useResource, type PayloadQuery, type Resource } from './useResource';
 import { useApiClient } from './useServices';
 
-export type ProvinceLocation = Pick<ProvinceOverview, 'code' | 'name' | 'nameEn' | 'lat' | 'lng'>;
+type ProvinceLocation = Pick<ProvinceOverview, 'code' | 'name' | 'nameEn' | 'lat' | 'lng'>;
 export type ProvinceDirectory = ReadonlyMap<string, ProvinceLocation>;
 
 export const ProvinceDirectoryContext = createContext<ProvinceDirectory>(new Map());

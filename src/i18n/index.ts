@@ -3,8 +3,7 @@ import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
 import { th } from './th';
 
-export const LANGUAGES = ['th', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export type Language = 'th' | 'en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -6,7 +6,7 @@ export interface Coordinates {
 
 const COMPASS_DIRECTIONS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_KM = 6371.0088;

@@ -36,13 +36,6 @@ export function getRegionBounds(region: MapRegion): Bounds {
   };
 }
 
-export function isInRegion({ lat, lng }: Coordinates, region: MapRegion): boolean {
-  return (
-    Math.abs(lat - region.latitude) <= region.latitudeDelta / 2 &&
-    Math.abs(lng - region.longitude) <= region.longitudeDelta / 2
-  );
-}
-
 /** Returns a region that contains all `positions` and spans at least `minSpanDegrees`; Thailand when there are none. */
 export function fitRegion(positions: readonly Coordinates[], minSpanDegrees = DEFAULT_MIN_SPAN_DEGREES): MapRegion {
   if (positions.length === 0) return THAILAND_REGION;

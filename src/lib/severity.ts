@@ -15,7 +15,7 @@ export const SEVERITY_RANK: Record<Severity, number> = {
 };
 
 /** True when the last reading, whatever its age, was flooded or impassable. */
-export function isFloodedOrImpassable(point: Point): boolean {
+function isFloodedOrImpassable(point: Point): boolean {
   return point.layer === 'flood' && point.status === 'critical';
 }
 

@@ -21,7 +21,7 @@ export interface Pin {
   fetchedAt: number;
 }
 
-export type AddPinResult = 'added' | 'limitReached' | 'saveFailed';
+type AddPinResult = 'added' | 'limitReached' | 'saveFailed';
 
 export interface PinState {
   /** Newest first. */

@@ -7,7 +7,7 @@ import type { StorageAdapter } from '../services/device/storage';
 import type { ColorScheme } from '../theme';
 import { createPersistOptions } from './persistOptions';
 
-export interface Preferences {
+interface Preferences {
   language: Language | 'system';
   theme: ColorScheme | 'system';
   mapLayer: Layer;

@@ -1,6 +1,6 @@
 import type { KeepAwakeAdapter } from '../../../src/services/device/keepAwake';
 
-export interface KeepAwakeDouble extends KeepAwakeAdapter {
+interface KeepAwakeDouble extends KeepAwakeAdapter {
   isLockHeld(): boolean;
 }
 

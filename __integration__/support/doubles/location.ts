@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../../src/lib/geo';
 import type { LocationAdapter, LocationPermission, PositionResult } from '../../../src/services/device/location';
 
-export interface LocationDouble extends jest.Mocked<LocationAdapter> {
+interface LocationDouble extends jest.Mocked<LocationAdapter> {
   setPermission(permission: LocationPermission): void;
   /** Sets what the user answers when the system prompt is shown. */
   setPromptAnswer(answer: LocationPermission): void;

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { MapRegion } from '../../../src/lib/region';
 import type { MapMarker, MapViewComponent, MapViewProps } from '../../../src/services/device/map';
 
-export interface MapDouble {
+interface MapDouble {
   MapView: MapViewComponent;
   /** Returns the region that the camera shows. */
   getRegion(): MapRegion;

@@ -1,6 +1,6 @@
 import type { OrientationAdapter } from '../../../src/services/device/orientation';
 
-export interface OrientationDouble extends OrientationAdapter {
+interface OrientationDouble extends OrientationAdapter {
   isRotationAllowed(): boolean;
 }
 

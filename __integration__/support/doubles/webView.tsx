@@ -12,7 +12,7 @@ export interface WebViewPage {
   exitProcess(): void;
 }
 
-export interface WebViewDouble {
+interface WebViewDouble {
   WebView: WebViewComponent;
   /** The pages that are mounted now, in mount order. */
   getPages(): WebViewPage[];

@@ -7,7 +7,8 @@ import { ChartFrame, type PlotState } from './ChartFrame';
 import { isMeasured, splitAtGaps } from './scales';
 import type { ChartProps, MeasuredSample, TimeUnit } from './types';
 
-const DEFAULT_MAX_GAP_MS: Record<TimeUnit, number> = { hour: 3 * HOUR_MS, day: 36 * HOUR_MS };
+/** Samples further apart than this are not joined. */
+const MAX_GAP_MS: Record<TimeUnit, number> = { hour: 3 * HOUR_MS, day: 36 * HOUR_MS };
 const LINE_WIDTH = 2;
 const AREA_OPACITY = 0.14;
 const ACTIVE_DOT_RADIUS = 5;
@@ -17,15 +18,13 @@ interface LineChartProps extends ChartProps {
   startTime?: number;
   /** Defaults to the time of the last sample. */
   endTime?: number;
-  /** Samples further apart than this are not joined. */
-  maxGapMs?: number;
 }
 
 /** Draws samples at irregular times as a line over a tinted area. */
-export function LineChart({ startTime, endTime, maxGapMs, ...chart }: LineChartProps): ReactElement {
+export function LineChart({ startTime, endTime, ...chart }: LineChartProps): ReactElement {
   const { samples, timeUnit = 'hour' } = chart;
   const period = [startTime ?? samples[0]?.time ?? 0, endTime ?? samples.at(-1)?.time ?? 0] as const;
-  const runs = splitAtGaps(samples, maxGapMs ?? DEFAULT_MAX_GAP_MS[timeUnit]);
+  const runs = splitAtGaps(samples, MAX_GAP_MS[timeUnit]);
   return (
     <ChartFrame chart={chart} period={period}>
       {(plot) => (

@@ -16,19 +16,8 @@ export interface ChoiceProps<Value> {
   label: string;
 }
 
-interface FilterChipsProps<Value> extends ChoiceProps<Value> {
-  /** Set when the parent has no gutter for the row to extend into. */
-  hasGutter?: boolean;
-}
-
 /** A single choice, as one row of chips that scrolls from edge to edge of the screen. */
-export function FilterChips<Value>({
-  options,
-  value,
-  onChange,
-  label,
-  hasGutter = false,
-}: FilterChipsProps<Value>): ReactElement {
+export function FilterChips<Value>({ options, value, onChange, label }: ChoiceProps<Value>): ReactElement {
   const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
@@ -41,7 +30,7 @@ export function FilterChips<Value>({
   }, [selectedOffset, isMotionReduced]);
 
   return (
-    <View role="radiogroup" aria-label={label} style={!hasGutter && styles.fullWidth}>
+    <View role="radiogroup" aria-label={label} style={styles.fullWidth}>
       <ScrollView
         ref={scrollViewRef}
         horizontal

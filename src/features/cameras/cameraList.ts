@@ -11,7 +11,7 @@ export interface RoadCameraCount {
   offlineCount: number;
 }
 
-export interface PageRange {
+interface PageRange {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;

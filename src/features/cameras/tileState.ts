@@ -6,7 +6,7 @@ import type { PlaybackPhase } from './player/playbackMonitor';
 
 export type TileState = 'connecting' | 'live' | 'offline' | 'noConnection' | 'tapToPlay' | 'noVideo';
 
-export interface TileInput {
+interface TileInput {
   camera: Camera;
   /** The failure of the request that lists the camera. */
   failure: FailureCause | null;

@@ -6,7 +6,7 @@ import type { Camera } from '../../services/api/types';
 import type { PlaybackPhase } from './player/playbackMonitor';
 import { describeTile, getTileState, isStreamAvailable, type TileDescription, type TileState } from './tileState';
 
-export const RETRY_DELAY_MS = 30_000;
+const RETRY_DELAY_MS = 30_000;
 
 /** The request that lists the cameras. Its `refresh` brings fresh media URLs. */
 export type CameraListStatus = Pick<Resource<unknown>, 'failure' | 'refresh'>;

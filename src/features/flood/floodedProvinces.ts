@@ -1,7 +1,7 @@
 import { isReadingStale } from '../../lib/staleness';
 import type { ProvinceOverview } from '../../services/api/types';
 
-export interface ProvinceFloods {
+interface ProvinceFloods {
   province: ProvinceOverview;
   /** Points last read as flooded or impassable, stale ones included. */
   floodedCount: number;

@@ -4,7 +4,7 @@ import { getWorstIcon, type Cluster } from './clusterItems';
 import { getMarkerIcon, MARKER_ICON_RANK, MARKER_ICONS, MARKER_SIZES, type MapItem, type MarkerIcon } from './mapItem';
 import { MARKER_IMAGES } from './markerImages';
 
-export interface ItemMarker<T extends MapItem> extends MapMarker {
+interface ItemMarker<T extends MapItem> extends MapMarker {
   items: T[];
 }
 

@@ -7,8 +7,7 @@ import type { DevicePosition, LocationPermission } from '../../services/device/l
 
 export type UnlocatedStatus = 'locating' | Exclude<LocationPermission, 'granted'> | 'servicesOff' | 'unavailable';
 
-export type PositionState =
-  { status: UnlocatedStatus } | { status: 'located'; position: DevicePosition; locatedAt: number };
+type PositionState = { status: UnlocatedStatus } | { status: 'located'; position: DevicePosition; locatedAt: number };
 
 interface DevicePositionResult {
   state: PositionState;

@@ -9,7 +9,7 @@ import type { Tone } from '../../theme';
 import { describePoint } from '../points/describePoint';
 import { FLOOD_CONDITIONS, type FloodCounts, type FloodVerdict, type HazardVerdict } from './floodVerdict';
 
-export interface VerdictDisplay {
+interface VerdictDisplay {
   tone: Tone;
   icon: IconName;
   title: string;

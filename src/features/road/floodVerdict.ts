@@ -6,8 +6,8 @@ const HAZARDS = ['impassable', 'flooded', 'staleImpassable', 'staleFlooded', 'wa
 /** Worst first. `unknown` covers a missing reading, and a stale one that was not a flood. */
 export const FLOOD_CONDITIONS = [...HAZARDS, 'unknown', 'normal'] as const;
 
-export type FloodHazard = (typeof HAZARDS)[number];
-export type FloodCondition = (typeof FLOOD_CONDITIONS)[number];
+type FloodHazard = (typeof HAZARDS)[number];
+type FloodCondition = (typeof FLOOD_CONDITIONS)[number];
 export type FloodCounts = Record<FloodCondition, number>;
 
 export interface HazardVerdict {

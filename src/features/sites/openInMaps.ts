@@ -5,7 +5,7 @@ import { showToast } from '../../components/ui';
 import type { Coordinates } from '../../lib/geo';
 
 /** Returns a URL for a labelled pin in the phone's own maps app. */
-export function buildMapsUrl({ lat, lng }: Coordinates, label: string): string {
+function buildMapsUrl({ lat, lng }: Coordinates, label: string): string {
   if (Platform.OS === 'ios') return `maps://?ll=${lat},${lng}&q=${encodeURIComponent(label)}`;
   // Parentheses delimit the label, and Android decodes the query before it looks for them.
   return `geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(label.replace(/[()]/g, ''))})`;

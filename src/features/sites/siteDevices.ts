@@ -5,7 +5,7 @@ import type { DeviceStatus, SiteDetail } from '../../services/api/types';
 import { describeEquipmentKind } from '../faults/devices';
 import { getDeviceKey } from '../faults/faultRules';
 
-export interface SiteDevice {
+interface SiteDevice {
   key: string;
   name: string;
   icon: IconName;

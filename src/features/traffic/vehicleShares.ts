@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 const TRANSLATED_TYPES = ['motorcycle', 'car', 'pickup', 'bus', 'truck', 'trailer', 'other'] as const;
 
-export interface VehicleShare {
+interface VehicleShare {
   vehicleType: string;
   label: string;
   vehicleCount: number;

@@ -1,6 +1,6 @@
 export const REFETCH_DELAY_MS = 250;
 
-export interface RefetchScheduler {
+interface RefetchScheduler {
   schedule: () => void;
   cancel: () => void;
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { fitRegion, isInRegion, THAILAND_REGION } from '../region';
+import { isInRegion } from '../../../__integration__/support/isInRegion';
+import { fitRegion, THAILAND_REGION } from '../region';
 
 const thaiCoordinates = fc.record({
   lat: fc.double({ min: 5.6, max: 20.5, noNaN: true }),

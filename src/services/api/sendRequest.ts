@@ -7,7 +7,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type HttpClient = Client<paths>;
 
-export interface HttpResult<Value> {
+interface HttpResult<Value> {
   data?: Value;
   error?: Problem;
   response: Response;
@@ -19,7 +19,7 @@ export type RequestFunction<Value> = (
   init: { signal: AbortSignal; headers: Record<string, string> },
 ) => Promise<HttpResult<Value>>;
 
-export interface RequestOptions {
+interface RequestOptions {
   signal?: AbortSignal;
   headers?: Record<string, string>;
   timeoutMs?: number;

@@ -9,7 +9,7 @@ import { isSameKey, NATIONAL_FLOOD_KEY, queryKeys } from './queryKeys';
 import { createResponseStorage } from './responseStorage';
 
 /** Mirrors the query cache on the device. A storage failure never rejects: the data then stays in memory only. */
-export interface DeviceCache {
+interface DeviceCache {
   /** Fills the query cache from storage, then stores every later response. */
   restoreQueries(now: number): Promise<void>;
   /** Removes staff data from memory and storage, and cancels staff requests in flight. */

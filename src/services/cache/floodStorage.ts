@@ -10,7 +10,7 @@ interface FloodIndex extends Omit<Payload<Point[]>, 'value'> {
 }
 
 /** The national flood layer, one entry per province, never evicted. The caller runs the calls in sequence. */
-export interface FloodStorage {
+interface FloodStorage {
   /** Returns null unless every province is readable, because a partial layer could show a flooded road as clear. */
   loadFloods(): Promise<Payload<Point[]> | null>;
   saveFloods(payload: Payload<Point[]>): Promise<void>;

@@ -19,13 +19,13 @@ const MEDIA_FIELD_REPLACEMENTS = new Map<string, string | null>([
   ['mediaExpiresAt', new Date(0).toISOString()],
 ]);
 
-export interface StoredResponse {
+interface StoredResponse {
   queryKey: QueryKey;
   payload: Payload<unknown>;
 }
 
 /** One entry per query, within a size budget. The caller runs the calls in sequence. */
-export interface ResponseStorage {
+interface ResponseStorage {
   loadResponses(now: number): Promise<StoredResponse[]>;
   saveResponse(response: StoredResponse): Promise<void>;
   removeStaffResponses(): Promise<void>;

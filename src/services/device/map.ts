@@ -5,7 +5,7 @@ import type { Coordinates } from '../../lib/geo';
 import type { MapRegion } from '../../lib/region';
 
 /** A bundled image, or a view that the map rasterizes once. Both are centred on the marker's position. */
-export type MarkerGraphic = { image: ImageRequireSource; size: number } | { view: ReactElement };
+type MarkerGraphic = { image: ImageRequireSource; size: number } | { view: ReactElement };
 
 export interface MapMarker extends Coordinates {
   /** Must change whenever `graphic` does, because a drawn marker is never redrawn. */

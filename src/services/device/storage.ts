@@ -1,4 +1,4 @@
-export type StorageEntry = [key: string, value: string];
+type StorageEntry = [key: string, value: string];
 
 /** Unencrypted key-value storage. Any call can reject, for example when the storage is full. */
 export interface StorageAdapter {

@@ -1,12 +1,12 @@
-export const START_TIMEOUT_MS = 30_000;
-export const STALL_TIMEOUT_MS = 10_000;
+const START_TIMEOUT_MS = 30_000;
+const STALL_TIMEOUT_MS = 10_000;
 /** Four of the page's progress reports. */
-export const LIVE_TIMEOUT_MS = 2000;
+const LIVE_TIMEOUT_MS = 2000;
 
 /** `waiting` covers both the start and a short stall. `blocked` means that the phone cannot decode the stream now. */
 export type PlaybackPhase = 'waiting' | 'playing' | 'failed' | 'blocked';
 
-export interface PlaybackMonitor {
+interface PlaybackMonitor {
   start(): void;
   recordProgress(): void;
   stop(): void;

@@ -1,7 +1,7 @@
 const MAX_MISSED_SEGMENTS = 2.5;
 const MIN_SEGMENT_SECONDS = 2;
 
-export interface PlaylistTracker {
+interface PlaylistTracker {
   recordPlaylist(lastSequenceNumber: number, targetSeconds: number, now: number): void;
   isAdvancing(now: number): boolean;
 }
