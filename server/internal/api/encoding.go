@@ -91,7 +91,18 @@ func (b *bufferedResponse) writeTo(w http.ResponseWriter, r *http.Request) {
 	}
 	header["Content-Length"] = []string{strconv.Itoa(len(b.body))}
 	w.WriteHeader(b.status)
-	_, _ = w.Write(b.body) // A write fails only when the client is gone.
+	_ = writeBody(w, b.body) // A write fails only when the client is gone.
+}
+
+// writeBody writes a whole body. It can be megabytes long and is never modified, so a bufferedResponse takes it
+// without a copy.
+func writeBody(w http.ResponseWriter, body []byte) error {
+	if buffered, ok := w.(*bufferedResponse); ok {
+		buffered.body = slices.Clip(body)
+		return nil
+	}
+	_, err := w.Write(body)
+	return err
 }
 
 func (b *bufferedResponse) isNotModified(r *http.Request) bool {

@@ -122,11 +122,5 @@ func (e encodedJSON) VisitSearchCatalogResponse(w http.ResponseWriter) error { r
 
 func (e encodedJSON) writeTo(w http.ResponseWriter) error {
 	w.Header().Set("Content-Type", "application/json")
-	// A list can be megabytes long and is never modified, so it is handed over without a copy.
-	if buffered, ok := w.(*bufferedResponse); ok {
-		buffered.body = slices.Clip(e)
-		return nil
-	}
-	_, err := w.Write(e)
-	return err
+	return writeBody(w, e)
 }
