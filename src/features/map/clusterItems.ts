@@ -66,8 +66,9 @@ function groupByCell<T extends MapItem>(items: readonly T[], grid: Grid): Cluste
   const iconRank = MARKER_ICON_RANK;
   for (let index = 0; index < items.length; index++) {
     const item = items[index] as T;
-    const column = item.lng / cellSize - firstColumn;
-    const row = item.lat / cellSize - firstRow;
+    const { lat, lng } = item;
+    const column = lng / cellSize - firstColumn;
+    const row = lat / cellSize - firstRow;
     if (column < 0 || column >= columnCount || row < 0 || row >= rowCount) continue;
 
     const cellIndex = (row | 0) * columnCount + (column | 0);
@@ -80,8 +81,8 @@ function groupByCell<T extends MapItem>(items: readonly T[], grid: Grid): Cluste
     });
     const pointCount = item.pointCount ?? 1;
     cell.items.push(item);
-    cell.lat += item.lat;
-    cell.lng += item.lng;
+    cell.lat += lat;
+    cell.lng += lng;
     cell.pointCount += pointCount;
     (cell.iconCounts[iconRank[item.icon ?? item.severity]] as number) += pointCount;
   }
