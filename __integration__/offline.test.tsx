@@ -74,6 +74,17 @@ describe('a cold start without a network', () => {
     expect(await screen.findByText(PINNED_VALUE)).toBeOnTheScreen();
   });
 
+  it('recovers when the network returns without a report from the phone', async () => {
+    const app = await launchWithPin();
+    await restartOffline(app);
+    await screen.findByText(/^No connection/);
+
+    app.device.connectivity.reconnectSilently();
+    await advanceTime(RETRY_INTERVAL_MS + 1000);
+
+    expect(screen.queryByText(/^No connection/)).not.toBeOnTheScreen();
+  });
+
   it('recovers when the network returns', async () => {
     const app = await launchWithPin();
     await restartOffline(app);

@@ -1,11 +1,11 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import type { Services } from '../hooks/useServices';
 import type { AppConfig } from '../lib/appConfig';
 import { createApiClient } from '../services/api/apiClient';
 import { createTokenStorage } from '../services/api/tokenStorage';
 import { findCachedPoint } from '../services/cache/cachedData';
 import { createDeviceCache } from '../services/cache/deviceCache';
-import type { DeviceAdapters } from '../services/device';
+import type { DeviceAdapters, FetchFunction } from '../services/device';
 import { loadClockStore } from '../stores/clockStore';
 import { loadPinStore } from '../stores/pinStore';
 import { loadPreferenceStore } from '../stores/preferenceStore';
@@ -15,6 +15,16 @@ interface LoadServicesOptions {
   config: AppConfig;
   device: DeviceAdapters;
   queryClient: QueryClient;
+}
+
+/** iOS can miss a reconnection in the background. An answer to a request that was sent while offline corrects that. */
+function createConnectivityTrackingFetch(fetch: FetchFunction): FetchFunction {
+  return async (request) => {
+    const wasOffline = !onlineManager.isOnline();
+    const response = await fetch(request);
+    if (wasOffline) onlineManager.setOnline(true);
+    return response;
+  };
 }
 
 /** Wires the services together and restores everything stored on the device. It sends no request. */
@@ -28,7 +38,7 @@ export async function loadServices({ config, device, queryClient }: LoadServices
 
   const apiClient = createApiClient({
     baseUrl: config.apiUrl,
-    fetch: device.fetch,
+    fetch: createConnectivityTrackingFetch(device.fetch),
     tokenStorage,
     onServerTime: clockStore.getState().synchronizeClock,
     onSessionRefreshed: (user) => sessionStore.getState().updateUser(user),

@@ -11,6 +11,10 @@ export function createConnectivityDouble() {
       isOnline = nextIsOnline;
       act(() => listeners.forEach((listener) => listener(isOnline)));
     },
+    /** Lets requests succeed again without telling the listeners. */
+    reconnectSilently() {
+      isOnline = true;
+    },
     subscribe(listener: (isOnline: boolean) => void) {
       listeners.add(listener);
       listener(isOnline);
