@@ -17,8 +17,8 @@ const IMAGE_PROP_NAME = Platform.OS === 'ios' ? 'icon' : 'image';
 export const VIEW_TRACKING_MS = 500;
 
 /**
- * A tracked view is rasterized on every frame. On iOS the library ignores `tracksViewChanges` until the marker is on
- * the map, so it starts as true there and takes effect as a change.
+ * A tracked view is rasterized on every frame, so tracking must stop. Android redraws an untracked view when it is
+ * laid out. On iOS the view gets its size after the marker is created, so it is tracked briefly.
  */
 function useIsViewTracked(hasView: boolean): boolean {
   const [isTracked, setIsTracked] = useState(hasView && Platform.OS === 'ios');

@@ -142,7 +142,7 @@ describe('PhoneMapView', () => {
     expect(getNativeMarker('point').children).toEqual([]);
   });
 
-  it("starts by tracking a cluster's view on iOS only, which ignores an initial false", async () => {
+  it("starts by tracking a cluster's view on iOS only", async () => {
     await renderMap({ markers: [CLUSTER_MARKER] });
     emitNativeEvent('onMapReady');
 
