@@ -42,7 +42,7 @@ function getStill() {
   return screen.getByTestId('camera-still', { includeHiddenElements: true });
 }
 
-test('Acceptance check 9: Offline camera tile', async () => {
+it('Acceptance check 9: Offline camera tile', async () => {
   const camera = createCamera(1, { online: false, offlineSince: getTimeMinutesAgo(6) });
   const app = await launchApp({
     signedInAs: createStaffUser(),
@@ -62,7 +62,7 @@ test('Acceptance check 9: Offline camera tile', async () => {
 });
 
 describe('LIVE', () => {
-  test('appears only after the page reports progress on the relayed stream', async () => {
+  it('appears only after the page reports progress on the relayed stream', async () => {
     const { page } = await launchTile();
     expect(listCommands(page)).toEqual([{ type: 'play', url: `${STREAM_URL}?token=token-1` }]);
     expect(screen.queryByText('LIVE')).toBeNull();
@@ -72,7 +72,7 @@ describe('LIVE', () => {
     expect(screen.getByText('LIVE')).toBeVisible();
   });
 
-  test('goes during a short stall and returns with the same player', async () => {
+  it('goes during a short stall and returns with the same player', async () => {
     const { page, getPages, playFor } = await launchTile();
     await playFor(1);
 
@@ -86,7 +86,7 @@ describe('LIVE', () => {
 });
 
 describe('OFFLINE', () => {
-  test('follows 10 s without progress, and releases the player', async () => {
+  it('follows 10 s without progress, and releases the player', async () => {
     const { getPages, playFor } = await launchTile();
     await playFor(1);
 
@@ -98,7 +98,7 @@ describe('OFFLINE', () => {
     expect(getPages()).toEqual([]);
   });
 
-  test('follows 30 s without a first frame', async () => {
+  it('follows 30 s without a first frame', async () => {
     await launchTile();
 
     await advanceTime(29_000);
@@ -108,7 +108,7 @@ describe('OFFLINE', () => {
     expect(screen.getByText('OFFLINE')).toBeVisible();
   });
 
-  test('follows a stream error, and the tile retries after 30 s with a fresh URL', async () => {
+  it('follows a stream error, and the tile retries after 30 s with a fresh URL', async () => {
     const { server, page, getPages } = await launchTile();
     await emitPlayerEvent(page, 'streamError');
     await advanceTime(29_900);
@@ -125,7 +125,7 @@ describe('OFFLINE', () => {
 });
 
 describe('media URLs', () => {
-  test('a refetch with a new URL leaves the playing tile alone', async () => {
+  it('a refetch with a new URL leaves the playing tile alone', async () => {
     const { server, page, getPages, playFor } = await launchTile();
     server.setRoutes({ '/cameras': [createCamera(1, { mediaExpiresAt: getTimeMinutesAgo(-65) }, 'token-2')] });
 
@@ -136,7 +136,7 @@ describe('media URLs', () => {
     expect(listCommands(page)).toHaveLength(1);
   });
 
-  test('an expiring URL is renewed in the same player, which stays LIVE past the old expiry', async () => {
+  it('an expiring URL is renewed in the same player, which stays LIVE past the old expiry', async () => {
     const { server, page, getPages, playFor } = await launchTile({ mediaExpiresAt: getTimeMinutesAgo(-1.4) });
     server.setRoutes({ '/cameras': [createCamera(1, {}, 'token-2')] });
 
@@ -147,7 +147,7 @@ describe('media URLs', () => {
     expect(screen.getByText('LIVE')).toBeVisible();
   });
 
-  test('a cached camera has none, so its tile waits for the server and does not say "No video"', async () => {
+  it('a cached camera has none, so its tile waits for the server and does not say "No video"', async () => {
     const app = await launchTile();
     await advanceTime(5000);
     const storedText = [...app.device.storage.entries.values()].join();
@@ -171,20 +171,20 @@ describe('last image', () => {
     await advanceTime(62_000);
   }
 
-  test('bypasses the disk cache', async () => {
+  it('bypasses the disk cache', async () => {
     await launchCameraWall([createCamera(1, { online: false })]);
     await findTile(1, 'OFFLINE');
 
     expect(getStill().props.cachePolicy).toBe('none');
   });
 
-  test('is not downloaded again when only its token changes', async () => {
+  it('is not downloaded again when only its token changes', async () => {
     await launchStillWithRenewedUrl();
 
     expect(getStill().props.source).toEqual([{ uri: `${IMAGE_URL}?token=token-1` }]);
   });
 
-  test('takes the newer URL after a failed download', async () => {
+  it('takes the newer URL after a failed download', async () => {
     await launchStillWithRenewedUrl();
 
     fireEvent(getStill(), 'error', { nativeEvent: { error: 'status 401' } });
@@ -194,7 +194,7 @@ describe('last image', () => {
 });
 
 describe('No connection', () => {
-  test('shows without a network, and playback resumes with it', async () => {
+  it('shows without a network, and playback resumes with it', async () => {
     const { device, getPages } = await launchTile();
 
     await act(async () => device.connectivity.setOnline(false));
@@ -206,7 +206,7 @@ describe('No connection', () => {
     expect(getPages()).toHaveLength(1);
   });
 
-  test('replaces OFFLINE when the stream failed because the server is unreachable', async () => {
+  it('replaces OFFLINE when the stream failed because the server is unreachable', async () => {
     const { server, page } = await launchTile();
     server.setRoutes({ '/cameras': refuseConnection });
 
@@ -217,7 +217,7 @@ describe('No connection', () => {
 });
 
 describe('limits of the phone', () => {
-  test('a decoder failure shows the last image and "Tap to play", and never OFFLINE', async () => {
+  it('a decoder failure shows the last image and "Tap to play", and never OFFLINE', async () => {
     const { page, getPages } = await launchTile();
 
     await emitPlayerEvent(page, 'decoderError');
@@ -228,7 +228,7 @@ describe('limits of the phone', () => {
     expect(getPages()).toEqual([]);
   });
 
-  test('the player is remounted when its content process exits', async () => {
+  it('the player is remounted when its content process exits', async () => {
     const { page, getPages, playFor } = await launchTile();
     await playFor(1);
 
@@ -241,7 +241,7 @@ describe('limits of the phone', () => {
     expect(screen.queryByText('LIVE')).toBeNull();
   });
 
-  test('a content process that keeps exiting ends in "Tap to play"', async () => {
+  it('a content process that keeps exiting ends in "Tap to play"', async () => {
     const { getPages } = await launchTile();
 
     for (let exitCount = 0; exitCount < 3; exitCount += 1) await act(async () => getPages()[0]?.exitProcess());
@@ -251,7 +251,7 @@ describe('limits of the phone', () => {
 });
 
 describe('a tile holds no player', () => {
-  test('in the background', async () => {
+  it('in the background', async () => {
     const { setAppState, getPages } = await launchTile();
 
     await setAppState('background');
@@ -261,7 +261,7 @@ describe('a tile holds no player', () => {
     expect(getPages()).toHaveLength(1);
   });
 
-  test('while another tab is open', async () => {
+  it('while another tab is open', async () => {
     const { getPages } = await launchTile();
 
     await pressTab('Home');
@@ -269,7 +269,7 @@ describe('a tile holds no player', () => {
     expect(getPages()).toEqual([]);
   });
 
-  test('while it is scrolled out of the window', async () => {
+  it('while it is scrolled out of the window', async () => {
     const { getPages } = await launchTile();
     const measureInWindow = jest.mocked(View.prototype.measureInWindow);
 

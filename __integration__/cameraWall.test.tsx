@@ -33,7 +33,7 @@ async function searchRoad(text: string) {
 }
 
 describe('pages', () => {
-  test('only the four tiles of the current page hold a player', async () => {
+  it('only the four tiles of the current page hold a player', async () => {
     const app = await launchCameraWall(createCameras(6));
     await expectShownLanes([1, 2, 3, 4]);
     expect(app.device.webView.getPages()).toHaveLength(4);
@@ -45,7 +45,7 @@ describe('pages', () => {
     expect(app.device.webView.getPages()).toHaveLength(2);
   });
 
-  test('nine tiles keep the four players that were playing', async () => {
+  it('nine tiles keep the four players that were playing', async () => {
     const app = await launchCameraWall(createCameras(11));
     await findTile(1);
     const firstPages = app.device.webView.getPages();
@@ -57,7 +57,7 @@ describe('pages', () => {
     expect(firstPages.every((page) => pages.includes(page))).toBe(true);
   });
 
-  test('the tile count is remembered after a restart', async () => {
+  it('the tile count is remembered after a restart', async () => {
     const app = await launchCameraWall(createCameras(11));
     await pressRadio('9');
 
@@ -67,7 +67,7 @@ describe('pages', () => {
     expect(await screen.findByText('1–9 of 11')).toBeVisible();
   });
 
-  test('a new search starts on its first page', async () => {
+  it('a new search starts on its first page', async () => {
     await launchCameraWall(createCameras(6));
     await pressButton('Next page');
 
@@ -78,7 +78,7 @@ describe('pages', () => {
 });
 
 describe('roads', () => {
-  test('a road in the list gives its counts, and selects its cameras without a request', async () => {
+  it('a road in the list gives its counts, and selects its cameras without a request', async () => {
     const app = await launchCameraWall(CAMERAS_ON_TWO_ROADS);
 
     const row = await screen.findByRole('button', { name: 'อย.3011' });
@@ -91,7 +91,7 @@ describe('roads', () => {
     expect(app.server.listRequests('/cameras')).toHaveLength(1);
   });
 
-  test('a road name is matched by the server', async () => {
+  it('a road name is matched by the server', async () => {
     await launchCameraWall([], {
       '/cameras': ({ query }: RecordedRequest) =>
         query.get('road') === 'Sena' ? CAMERAS_ON_TWO_ROADS.slice(2) : CAMERAS_ON_TWO_ROADS,
@@ -102,7 +102,7 @@ describe('roads', () => {
     await expectShownLanes([3, 4]);
   });
 
-  test('a road number is matched on the phone while it is offline', async () => {
+  it('a road number is matched on the phone while it is offline', async () => {
     const app = await launchCameraWall(CAMERAS_ON_TWO_ROADS);
     await findTile(1);
     await act(async () => app.device.connectivity.setOnline(false));
@@ -112,7 +112,7 @@ describe('roads', () => {
     await expectShownLanes([3, 4]);
   });
 
-  test('a search without a match offers all cameras again', async () => {
+  it('a search without a match offers all cameras again', async () => {
     await launchCameraWall([], {
       '/cameras': ({ query }: RecordedRequest) => (query.has('road') ? [] : createCameras(1)),
     });
@@ -124,7 +124,7 @@ describe('roads', () => {
     await expectShownLanes([1]);
   });
 
-  test('a camera of another area is dropped even when the server sends it', async () => {
+  it('a camera of another area is dropped even when the server sends it', async () => {
     await launchCameraWall([createCamera(1), createCamera(2, { areaCode: 'A2', roadNo: 'ชม.3009' })]);
 
     await expectShownLanes([1]);
@@ -133,19 +133,19 @@ describe('roads', () => {
 });
 
 describe('states', () => {
-  test('placeholders show while the list loads', async () => {
+  it('placeholders show while the list loads', async () => {
     await launchCameraWall([], { '/cameras': neverRespond });
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeVisible();
   });
 
-  test('an area without cameras says so', async () => {
+  it('an area without cameras says so', async () => {
     await launchCameraWall([]);
 
     expect(await screen.findByText('No cameras in your area')).toBeVisible();
   });
 
-  test('a status that was not written for 2 hours is flagged and never green', async () => {
+  it('a status that was not written for 2 hours is flagged and never green', async () => {
     const home = createStaffHome([], { statusCheckedAt: getTimeMinutesAgo(121) });
 
     await launchCameraWall(CAMERAS_ON_TWO_ROADS, { '/staff/home': home });
@@ -154,7 +154,7 @@ describe('states', () => {
     expect(screen.getByText(/Device status was last updated/)).toBeVisible();
   });
 
-  test('a failed list can be retried', async () => {
+  it('a failed list can be retried', async () => {
     const app = await launchCameraWall([], { '/cameras': createProblem(503, 'unavailable') });
     await screen.findByText('Temporarily unavailable (field network or power)');
     app.server.setRoutes({ '/cameras': createCameras(1) });
@@ -175,7 +175,7 @@ describe('full screen', () => {
     return app;
   }
 
-  test('holds the only player', async () => {
+  it('holds the only player', async () => {
     const { device } = await launchFullScreen();
 
     const pages = device.webView.getPages();
@@ -184,7 +184,7 @@ describe('full screen', () => {
     expect(pages.map(listCommands)).toEqual([[{ type: 'play', url: expect.stringContaining('/camera-2/') }]]);
   });
 
-  test('next wraps around within the current filter', async () => {
+  it('next wraps around within the current filter', async () => {
     await launchFullScreen();
 
     await pressButton('Next camera');
@@ -192,7 +192,7 @@ describe('full screen', () => {
     expect(listShownLanes()).toEqual([1]);
   });
 
-  test('allows landscape and keeps the screen awake until it closes', async () => {
+  it('allows landscape and keeps the screen awake until it closes', async () => {
     const { device } = await launchFullScreen();
     const getLocks = () => [device.orientation.isRotationAllowed(), device.keepAwake.isLockHeld()];
     expect(getLocks()).toEqual([true, true]);
@@ -202,7 +202,7 @@ describe('full screen', () => {
     expect(getLocks()).toEqual([false, false]);
   });
 
-  test('links to the site, in portrait', async () => {
+  it('links to the site, in portrait', async () => {
     const { device } = await launchFullScreen();
 
     await pressButton('Site details');
@@ -211,7 +211,7 @@ describe('full screen', () => {
     expect(device.orientation.isRotationAllowed()).toBe(false);
   });
 
-  test('zooms by pinching', async () => {
+  it('zooms by pinching', async () => {
     await launchFullScreen();
     const viewport = screen.getByTestId('camera-viewport');
     const moveFingers = (...xs: number[]) =>
@@ -223,7 +223,7 @@ describe('full screen', () => {
     expect(screen.getByText('3×')).toBeVisible();
   });
 
-  test('resets the zoom for the next camera', async () => {
+  it('resets the zoom for the next camera', async () => {
     await launchFullScreen();
     await pressButton('Zoom in');
     expect(screen.getByText('2×')).toBeVisible();
@@ -233,7 +233,7 @@ describe('full screen', () => {
     expect(screen.getByText('1×')).toBeVisible();
   });
 
-  test('"Tap to play" starts a new player', async () => {
+  it('"Tap to play" starts a new player', async () => {
     const { device } = await launchFullScreen();
     await emitPlayerEvent(device.webView.getPages()[0], 'decoderError');
 
@@ -242,7 +242,7 @@ describe('full screen', () => {
     expect(device.webView.getPages()).toHaveLength(1);
   });
 
-  test('says so when its camera is removed', async () => {
+  it('says so when its camera is removed', async () => {
     const app = await launchFullScreen();
     app.server.setRoutes({ '/cameras': createCameras(1) });
 

@@ -53,7 +53,7 @@ function listTileRequests(server: ServerDouble) {
   return server.requests.filter(({ query }) => query.has('tile'));
 }
 
-test('Acceptance check 2: Near me, permission denied', async () => {
+it('Acceptance check 2: Near me, permission denied', async () => {
   const { server, device } = await launchApp({ routes: createPointRoutes(POINTS) });
   device.location.setPosition(POSITION);
   device.location.setPromptAnswer('denied');
@@ -69,7 +69,7 @@ test('Acceptance check 2: Near me, permission denied', async () => {
   expect(listTileRequests(server)).toEqual([]);
 });
 
-test('Acceptance check 3: Near me, permission granted', async () => {
+it('Acceptance check 3: Near me, permission granted', async () => {
   const { server, device } = await launchApp({ routes: createPointRoutes(POINTS) });
   device.location.setPosition(POSITION);
 

@@ -43,8 +43,16 @@ export function useProvinces(): ProvinceDirectory {
   return useContext(ProvinceDirectoryContext);
 }
 
-export function useProvinceName(provinceCode: string | undefined): string | null {
+/** Returns a function that names a province in the current language, or gives null for an unknown code. */
+export function useProvinceNameLookup(): (provinceCode: string | undefined) => string | null {
   const language = useLanguage();
-  const province = useProvinces().get(provinceCode ?? '');
-  return province ? getLocalizedName(province, language) : null;
+  const provinces = useProvinces();
+  return (provinceCode) => {
+    const province = provinces.get(provinceCode ?? '');
+    return province ? getLocalizedName(province, language) : null;
+  };
+}
+
+export function useProvinceName(provinceCode: string | undefined): string | null {
+  return useProvinceNameLookup()(provinceCode);
 }

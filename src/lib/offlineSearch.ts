@@ -49,10 +49,10 @@ export function createOfflineSearchIndex(points: Point[], roads: Road[], provinc
 }
 
 export function searchOfflineIndex(index: OfflineSearchIndex, searchText: string): SearchResults {
-  const needle = normalizeText(searchText);
+  const normalizedText = normalizeText(searchText);
   const findMatches = <Item>(entries: SearchEntry<Item>[]): Item[] =>
     entries
-      .filter(({ text }) => needle !== '' && text.includes(needle))
+      .filter(({ text }) => normalizedText !== '' && text.includes(normalizedText))
       .slice(0, MAX_GROUP_SIZE)
       .map(({ item }) => item);
   return {

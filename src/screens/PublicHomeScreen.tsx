@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -7,7 +6,6 @@ import {
   ConnectivityBanner,
   EmptyStateView,
   HeaderBlock,
-  IconButton,
   ScreenContainer,
   SectionHeading,
   useScrollProps,
@@ -18,6 +16,7 @@ import { LayerTiles } from '../features/home/LayerTiles';
 import { UnavailablePinCard } from '../features/pins/UnavailablePinCard';
 import { PointSummaryCard } from '../features/points/PointSummaryCard';
 import { useOpenPoint } from '../features/points/useOpenPoint';
+import { SettingsButton } from '../features/settings/SettingsButton';
 import { useOverview } from '../hooks/useOverview';
 import { usePinnedPoints } from '../hooks/usePinnedPoints';
 import { PIN_LIMIT } from '../stores/pinStore';
@@ -25,7 +24,6 @@ import { spacing } from '../theme';
 
 export function PublicHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openPoint = useOpenPoint();
   const overview = useOverview();
   const pinnedPoints = usePinnedPoints();
@@ -35,17 +33,7 @@ export function PublicHomeScreen(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <HeaderBlock
-        caption={t('common.appName')}
-        action={
-          <IconButton
-            icon="settings-outline"
-            color="onHeader"
-            label={t('common.settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      >
+      <HeaderBlock caption={t('common.appName')} action={<SettingsButton />}>
         <HomeHeadline pins={pins} overview={overview} />
         <HomeActions />
       </HeaderBlock>

@@ -14,9 +14,9 @@ import { sortByKilometer } from '../features/road/sortByKilometer';
 import { TimelineRow } from '../features/road/TimelineRow';
 import { useScopePoints } from '../features/road/useScopePoints';
 import { useDisplayContext } from '../hooks/useDisplayContext';
-import { useProvinces } from '../hooks/useOverview';
+import { useProvinceNameLookup } from '../hooks/useOverview';
 import { useRoad } from '../hooks/useRoad';
-import { getLocalizedName, getRoadName, joinDetails } from '../lib/format';
+import { getRoadName, joinDetails } from '../lib/format';
 import type { RouteOf } from '../lib/routes';
 
 /** The title bar does not scroll, so a longer road name goes above the list, in full. */
@@ -28,7 +28,7 @@ export function RoadScreen(): ReactElement {
   const context = useDisplayContext();
   const { t, language } = context;
   const openPoint = useOpenPoint();
-  const provinces = useProvinces();
+  const getProvinceName = useProvinceNameLookup();
   const road = useRoad(roadNo);
   const source = useScopePoints({ roadNo });
   const [filter, setFilter] = useState<LayerFilter>('all');
@@ -50,9 +50,6 @@ export function RoadScreen(): ReactElement {
   const roadName = road.data ? getRoadName(road.data, language) : null;
   const isNameLong = (roadName?.length ?? 0) > MAX_SUBTITLE_NAME_LENGTH;
   const provinceCodes = road.data?.provinces ?? [...new Set(allPoints.map((point) => point.province))];
-  const provinceNames = provinceCodes
-    .flatMap((code) => provinces.get(code) ?? [])
-    .map((province) => getLocalizedName(province, language));
 
   const header = (
     <>
@@ -76,7 +73,7 @@ export function RoadScreen(): ReactElement {
     <ScreenContainer>
       <TitleBar
         title={displayedRoadNo}
-        subtitle={joinDetails([!isNameLong && roadName, ...provinceNames])}
+        subtitle={joinDetails([!isNameLong && roadName, ...provinceCodes.map(getProvinceName)])}
         onBack={navigation.goBack}
       >
         <ScopeMapButton scope={{ roadNo: displayedRoadNo }} points={allPoints} filter={filter} />

@@ -6,9 +6,9 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { joinDetails } from '../../lib/format';
 import type { Camera } from '../../services/api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { getSiteName } from '../sites/getSiteName';
 import { CameraMedia } from './CameraMedia';
 import { CameraStatusOverlay, type PictureSize } from './CameraStatusOverlay';
-import { getSiteName } from './cameraList';
 import { useCameraPlayback, type CameraListStatus } from './useCameraPlayback';
 import { useIsVisible } from './useIsVisible';
 

@@ -9,7 +9,7 @@ import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { joinDetails } from '../../lib/format';
 import type { Camera } from '../../services/api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { getSiteName } from './cameraList';
+import { getSiteName } from '../sites/getSiteName';
 import type { CameraListStatus } from './useCameraPlayback';
 import { useZoom } from './useZoom';
 import { ViewerControls } from './ViewerControls';

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Language } from '../../i18n';
-import { getLocalizedName, joinDetails } from '../../lib/format';
+import { joinDetails } from '../../lib/format';
 import { groupBy } from '../../lib/groupBy';
 import type { Camera } from '../../services/api/types';
 
@@ -15,10 +14,6 @@ interface PageRange {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
-}
-
-export function getSiteName(camera: Camera, language: Language): string {
-  return getLocalizedName({ name: camera.siteName, nameEn: camera.siteNameEn }, language);
 }
 
 /** Roads with the most offline cameras come first. */

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderBlock, HeaderStat, IconButton, Typography, useIsCompactLayout } from '../../components/ui';
+import { HeaderBlock, HeaderStat, Typography, useIsCompactLayout } from '../../components/ui';
 import { useAreaCodes } from '../../hooks/staff/useAreaCodes';
 import { useDisplayContext } from '../../hooks/useDisplayContext';
 import { formatNumber, joinDetails } from '../../lib/format';
@@ -10,6 +9,7 @@ import { formatTimestamp } from '../../lib/time';
 import type { StaffHome } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { describeAreas } from '../account/describeAreas';
+import { SettingsButton } from '../settings/SettingsButton';
 import { formatOnlineShare, getStaffHeadline } from './faultRules';
 
 const UNKNOWN_FIGURE = '–';
@@ -17,7 +17,6 @@ const UNKNOWN_FIGURE = '–';
 export function StaffHomeHeader({ home }: { home: StaffHome | undefined }): ReactElement {
   const context = useDisplayContext();
   const { t, now, language } = context;
-  const navigation = useNavigation();
   const areaCodes = useAreaCodes();
   const isCompact = useIsCompactLayout();
   const hasAreas = areaCodes.length > 0;
@@ -29,14 +28,7 @@ export function StaffHomeHeader({ home }: { home: StaffHome | undefined }): Reac
         hasAreas ? describeAreas(areaCodes, t) : t('common.appName'),
         checkedAt && t('staff.home.checkedAt', { time: formatTimestamp(checkedAt, now, language) }),
       ])}
-      action={
-        <IconButton
-          icon="settings-outline"
-          color="onHeader"
-          label={t('common.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      action={<SettingsButton />}
     >
       <Typography variant={isCompact ? 'title' : 'headline'} color="onHeader" role="heading">
         {home ? getStaffHeadline(home, context) : t('staff.home.title')}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterMenu } from '../../components/filters';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useProvinces } from '../../hooks/useOverview';
+import { useProvinceNameLookup } from '../../hooks/useOverview';
 import { countByKey } from '../../lib/countByKey';
-import { getLocalizedName, joinDetails } from '../../lib/format';
+import { joinDetails } from '../../lib/format';
 import type { Site } from '../../services/api/types';
 import { spacing } from '../../theme';
 
@@ -19,14 +18,12 @@ interface RoadChoicesProps {
 /** Offers each matching road, because the same digits number roads in many provinces. */
 export function RoadChoices({ sites, value, onChange }: RoadChoicesProps): ReactElement | null {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const provinces = useProvinces();
+  const getProvinceName = useProvinceNameLookup();
   const roads = useMemo(() => countByKey(sites, (site) => site.roadNo), [sites]);
   if (roads.length < 2) return null;
 
   function getRoadLabel(roadNo: string): string {
-    const province = provinces.get(sites.find((site) => site.roadNo === roadNo)?.province ?? '');
-    return joinDetails([roadNo, province && getLocalizedName(province, language)]);
+    return joinDetails([roadNo, getProvinceName(sites.find((site) => site.roadNo === roadNo)?.province)]);
   }
 
   return (

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FilterMenu } from '../../components/filters';
 import { SegmentedControl } from '../../components/ui';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useProvinces } from '../../hooks/useOverview';
+import { useProvinceNameLookup } from '../../hooks/useOverview';
 import { countByKey } from '../../lib/countByKey';
-import { formatNumber, getLocalizedName } from '../../lib/format';
+import { formatNumber } from '../../lib/format';
 import type { Site } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { filterSites, type SiteFilter } from './siteFilter';
@@ -23,8 +22,7 @@ interface SiteFiltersProps {
 /** Each count is the number of sites that choosing that option would list. */
 export function SiteFilters({ sites, filter, onChange }: SiteFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const provinces = useProvinces();
+  const getProvinceName = useProvinceNameLookup();
   const counts = useMemo(
     () => ({
       statuses: STATUS_CHOICES.map((status) => ({ status, count: filterSites(sites, { ...filter, status }).length })),
@@ -57,7 +55,7 @@ export function SiteFilters({ sites, filter, onChange }: SiteFiltersProps): Reac
           title={t('staff.filter.province')}
           allLabel={t('staff.filter.allProvinces')}
           options={counts.provinces}
-          getLabel={(code) => getLocalizedName(provinces.get(code) ?? { name: code }, language)}
+          getLabel={(code) => getProvinceName(code) ?? code}
           value={filter.province}
           onChange={(province) => onChange({ ...filter, province })}
         />

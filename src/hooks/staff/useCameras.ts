@@ -23,9 +23,9 @@ function useCamerasQuery(road: string | undefined, enabled: boolean): Resource<C
 }
 
 function matchRoadNumber(cameras: readonly Camera[], searchText: string): { cameras: Camera[]; isExact: boolean } {
-  const needle = normalizeText(searchText);
-  const partialMatches = cameras.filter(({ roadNo }) => normalizeText(roadNo).includes(needle));
-  const exactMatches = partialMatches.filter(({ roadNo }) => normalizeText(roadNo) === needle);
+  const normalizedText = normalizeText(searchText);
+  const partialMatches = cameras.filter(({ roadNo }) => normalizeText(roadNo).includes(normalizedText));
+  const exactMatches = partialMatches.filter(({ roadNo }) => normalizeText(roadNo) === normalizedText);
   return exactMatches.length > 0
     ? { cameras: exactMatches, isExact: true }
     : { cameras: partialMatches, isExact: false };

@@ -25,9 +25,9 @@ function useSitesQuery({ systemType, searchText, scope = 'area' }: SitesOptions,
 }
 
 function searchCachedSites(sites: readonly Site[], searchText: string): Site[] {
-  const needle = normalizeText(searchText);
+  const normalizedText = normalizeText(searchText);
   return sites.filter(({ name, nameEn = '', roadNo }) =>
-    [name, nameEn, roadNo].some((field) => normalizeText(field).includes(needle)),
+    [name, nameEn, roadNo].some((field) => normalizeText(field).includes(normalizedText)),
   );
 }
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createCamera } from '../../../../__integration__/support/cameraFixtures';
 import { countCamerasByRoad, getPageRange } from '../cameraList';
 
-test('the page holds the requested index, or the last item of a shorter list', () => {
+it('the page holds the requested index, or the last item of a shorter list', () => {
   fc.assert(
     fc.property(fc.nat(60), fc.constantFrom(4, 9), fc.integer({ min: 1, max: 40 }), (index, pageSize, itemCount) => {
       const { startIndex, endIndex } = getPageRange(index, pageSize, itemCount);
@@ -18,7 +18,7 @@ test('the page holds the requested index, or the last item of a shorter list', (
   );
 });
 
-test('roads with offline cameras are listed first', () => {
+it('roads with offline cameras are listed first', () => {
   const cameras = [createCamera(1), createCamera(2), createCamera(3, { roadNo: 'อย.5042', online: false })];
 
   expect(countCamerasByRoad(cameras)).toEqual([

@@ -17,19 +17,19 @@ function renderWebView() {
   return { nativeView, ...handlers };
 }
 
-test('video autoplays inline', () => {
+it('video autoplays inline', () => {
   const { nativeView } = renderWebView();
 
   expect(nativeView.props).toMatchObject({ allowsInlineMediaPlayback: true, mediaPlaybackRequiresUserAction: false });
 });
 
-test('nothing is stored on disk', () => {
+it('nothing is stored on disk', () => {
   const { nativeView } = renderWebView();
 
   expect(nativeView.props).toMatchObject({ incognito: true, cacheEnabled: false });
 });
 
-test.each([
+it.each([
   ['about:blank', true],
   ['https://kilopost.test/', false],
   ['tel:1146', false],
@@ -43,7 +43,7 @@ test.each([
   expect(canOpenUrl).not.toHaveBeenCalled();
 });
 
-test('the exit of the content process is reported', () => {
+it('the exit of the content process is reported', () => {
   const { nativeView, onProcessExit } = renderWebView();
 
   fireEvent(nativeView, Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone', {
@@ -53,7 +53,7 @@ test('the exit of the content process is reported', () => {
   expect(onProcessExit).toHaveBeenCalledTimes(1);
 });
 
-test("the page's messages arrive as text", () => {
+it("the page's messages arrive as text", () => {
   const { nativeView, onMessage } = renderWebView();
 
   fireEvent(nativeView, 'message', { nativeEvent: { data: 'ready' } });

@@ -1,6 +1,6 @@
 import { createPlaylistTracker } from '../playlistTracker';
 
-test('a playlist that was frozen from the first load never advances', () => {
+it('a playlist that was frozen from the first load never advances', () => {
   const tracker = createPlaylistTracker();
 
   tracker.recordPlaylist(10, 2, 0);
@@ -9,7 +9,7 @@ test('a playlist that was frozen from the first load never advances', () => {
   expect(tracker.isAdvancing(2000)).toBe(false);
 });
 
-test.each([
+it.each([
   [1, 5000],
   [2, 5000],
   [10, 25_000],

@@ -16,7 +16,7 @@ function startWatching({ bufferedSeconds = 0, isSourceAdvancing = true } = {}) {
   return { video, events, dispatchEvent: (type: string) => listeners[type]?.() };
 }
 
-test('progress is reported only for a sample in which currentTime advanced', () => {
+it('progress is reported only for a sample in which currentTime advanced', () => {
   const { video, events } = startWatching();
 
   video.currentTime = 0.5;
@@ -25,7 +25,7 @@ test('progress is reported only for a sample in which currentTime advanced', () 
   expect(events).toEqual(['progress']);
 });
 
-test('a seek is not progress', () => {
+it('a seek is not progress', () => {
   const { video, events, dispatchEvent } = startWatching();
 
   video.currentTime = 6;
@@ -35,7 +35,7 @@ test('a seek is not progress', () => {
   expect(events).toEqual([]);
 });
 
-test('buffered video of a frozen camera is not progress', () => {
+it('buffered video of a frozen camera is not progress', () => {
   const { video, events } = startWatching({ isSourceAdvancing: false });
 
   video.currentTime = 0.5;
@@ -44,7 +44,7 @@ test('buffered video of a frozen camera is not progress', () => {
   expect(events).toEqual([]);
 });
 
-test.each([
+it.each([
   [6, ['decoderError']],
   [0, []],
 ])('a standstill with %d s buffered reports %j', (bufferedSeconds, expectedEvents) => {
@@ -55,7 +55,7 @@ test.each([
   expect(events).toEqual(expectedEvents);
 });
 
-test.each([
+it.each([
   [2, 'streamError'],
   [3, 'decoderError'],
   [4, 'streamError'],
@@ -68,7 +68,7 @@ test.each([
   expect(events).toEqual([expectedEvent]);
 });
 
-test('refused autoplay is a failure of the phone, not of the stream', async () => {
+it('refused autoplay is a failure of the phone, not of the stream', async () => {
   const video = { play: () => Promise.reject({ name: 'NotAllowedError' }) };
   const postEvent = jest.fn();
 
