@@ -19,9 +19,10 @@ export const DAY_MS = 24 * HOUR_MS;
 const THAILAND_OFFSET_MS = 7 * HOUR_MS;
 const MAX_DAYS_WITH_HOURS = 2;
 
+// No-break spaces keep a date, and a time with its suffix, on one line.
 const TEMPLATES: Record<Language, { time: string; date: string; dateWithYear: string }> = {
-  en: { time: 'HH:mm', date: 'D MMM', dateWithYear: 'D MMM YYYY' },
-  th: { time: 'HH:mm [น.]', date: 'D MMM', dateWithYear: 'D MMM BBBB' },
+  en: { time: 'HH:mm', date: 'D\u00A0MMM', dateWithYear: 'D\u00A0MMM\u00A0YYYY' },
+  th: { time: 'HH:mm\u00A0[น.]', date: 'D\u00A0MMM', dateWithYear: 'D\u00A0MMM\u00A0BBBB' },
 };
 
 export function toEpochMs(instant: Instant): number {

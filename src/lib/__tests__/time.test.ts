@@ -46,17 +46,17 @@ describe('formatClockTime', () => {
 describe('formatTimestamp', () => {
   it.each([
     ['today in Thailand, though yesterday in UTC', '2027-01-09T17:00:00Z', 'en', '00:00'],
-    ['yesterday', '2027-01-09T16:59:00Z', 'en', '9 Jan 23:59'],
-    ['another year', '2026-12-31T01:00:00Z', 'en', '31 Dec 2026 08:00'],
-    ['today in Thai', '2027-01-10T10:55:00Z', 'th', '17:55 น.'],
-    ['another year in the Buddhist era', '2026-12-31T01:00:00Z', 'th', '31 ธ.ค. 2569 08:00 น.'],
+    ['yesterday', '2027-01-09T16:59:00Z', 'en', '9\u00A0Jan 23:59'],
+    ['another year', '2026-12-31T01:00:00Z', 'en', '31\u00A0Dec\u00A02026 08:00'],
+    ['today in Thai', '2027-01-10T10:55:00Z', 'th', '17:55\u00A0น.'],
+    ['another year in the Buddhist era', '2026-12-31T01:00:00Z', 'th', '31\u00A0ธ.ค.\u00A02569 08:00\u00A0น.'],
   ] as const)('formats %s', (_case, instant, language, expected) => {
     expect(formatTimestamp(instant, FIXED_NOW, language)).toBe(expected);
   });
 });
 
 it('formatFullTimestamp changes the year at midnight in Thailand', () => {
-  expect(formatFullTimestamp('2026-12-31T17:00:00Z', 'th')).toBe('1 ม.ค. 2570 00:00 น.');
+  expect(formatFullTimestamp('2026-12-31T17:00:00Z', 'th')).toBe('1\u00A0ม.ค.\u00A02570 00:00\u00A0น.');
 });
 
 it('formatHourRange crosses midnight', () => {

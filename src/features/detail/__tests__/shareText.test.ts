@@ -12,14 +12,14 @@ it('gives the road, kilometre, status and dated time', () => {
     'Bang Ban bridge',
     'อย.4005 · km\u00A012+500 · Ayutthaya',
     'Impassable · Flooded, 42 cm, rising',
-    'Read at 10 Jan 2027 17:55 · Kilopost',
+    'Read at 10\u00A0Jan\u00A02027 17:55 · Kilopost',
   ]);
 });
 
 it('marks a stale reading', () => {
   const point = createFloodPoint({}, { readAt: getTimeToday('12:00') });
 
-  expect(buildShareText(point, null, context)).toContain('Last updated 10 Jan 2027 12:00');
+  expect(buildShareText(point, null, context)).toContain('Last updated 10\u00A0Jan\u00A02027 12:00');
 });
 
 it('names the source of an air reading', () => {

@@ -60,7 +60,7 @@ describe('a flood point', () => {
     expect(describeFlood({}, createDisplayContext('th'))).toMatchObject({
       statusLabel: 'ผ่านไม่ได้',
       valueText: 'น้ำท่วม · 42 ซม. · น้ำเพิ่มขึ้น',
-      timeText: 'วัดเมื่อ 17:55 น.',
+      timeText: 'วัดเมื่อ 17:55\u00A0น.',
     });
   });
 });
@@ -95,7 +95,7 @@ describe('an air point', () => {
   it('keeps its source when stale', () => {
     const point = createAirPoint({}, { measuredAt: '2027-01-09T08:00:00+07:00' });
 
-    expect(describePoint(point, context).summaryText).toBe('Air4Thai · Last updated 9 Jan 08:00');
+    expect(describePoint(point, context).summaryText).toBe('Air4Thai · Last updated 9\u00A0Jan 08:00');
   });
 });
 
