@@ -154,6 +154,12 @@ describe('states', () => {
     expect(screen.getByText(/Device status was last updated/)).toBeVisible();
   });
 
+  it('an account without areas is told so', async () => {
+    await launchCameraWall([], { '/staff/home': createStaffHome([], { areaCodes: [] }) });
+
+    expect(await screen.findByText('No area assigned')).toBeVisible();
+  });
+
   it('a failed list can be retried', async () => {
     const app = await launchCameraWall([], { '/cameras': createProblem(503, 'unavailable') });
     await screen.findByText('Temporarily unavailable (field network or power)');

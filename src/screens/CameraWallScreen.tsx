@@ -18,6 +18,7 @@ import { countCamerasByRoad, findSharedRoad, summarizeCameras } from '../feature
 import { RoadCameraRow } from '../features/cameras/RoadCameraRow';
 import { WallPages, WallSkeleton } from '../features/cameras/WallPages';
 import { WallSizeControl } from '../features/cameras/WallSizeControl';
+import { StaffListFallback } from '../features/faults/StaffListFallback';
 import { StaffNotices } from '../features/faults/StaffNotices';
 import { useOnlineTone } from '../features/faults/useStatusAge';
 import { useCameras } from '../hooks/staff/useCameras';
@@ -64,13 +65,15 @@ export function CameraWallScreen(): ReactElement {
         <Button label={t('cameras.wall.showAll')} variant="secondary" onPress={clearText} />
       </EmptyStateView>
     ) : (
-      <EmptyStateView icon="videocam-outline" title={t('cameras.wall.empty')}>
-        <Button
-          label={t('cameras.wall.openSystems')}
-          variant="secondary"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Systems' })}
-        />
-      </EmptyStateView>
+      <StaffListFallback resource={matches}>
+        <EmptyStateView icon="videocam-outline" title={t('cameras.wall.empty')}>
+          <Button
+            label={t('cameras.wall.openSystems')}
+            variant="secondary"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Systems' })}
+          />
+        </EmptyStateView>
+      </StaffListFallback>
     );
   }
 
@@ -114,6 +117,6 @@ export function CameraWallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });
