@@ -77,8 +77,10 @@ it('does not take a removed area back from a cached response', async () => {
   app.server.setRoutes({ '/staff/home': neverRespond, '/alerts': rejectToken, '/auth/refresh': renewedSession });
   await app.restart();
   await screen.findByText(/Area A2/);
+  app.device.connectivity.setOnline(false);
 
   await app.restart();
+  await screen.findByText(/^No connection/);
 
   expect(screen.queryByText(SITE_NAME)).not.toBeOnTheScreen();
 });
