@@ -16,6 +16,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 60_000,
     locale: 'en-US',
     colorScheme: 'light',
     // Not Thailand's zone, so a time that is formatted in the device's zone fails its test.

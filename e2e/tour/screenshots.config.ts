@@ -7,7 +7,7 @@ export default defineConfig(baseConfig, {
   testMatch: 'screenshots.ts',
   globalSetup: '../support/globalSetup.ts',
   timeout: 600_000,
-  use: { actionTimeout: 30_000, deviceScaleFactor: 2, reducedMotion: 'reduce' },
+  use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
   projects: [
     { name: 'th', use: { locale: 'th-TH' } },
     { name: 'en', use: { locale: 'en-US' } },

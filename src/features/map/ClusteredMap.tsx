@@ -49,7 +49,12 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
   const [initialRegion] = useState(props.initialRegion ?? THAILAND_REGION);
   const camera = useMapCamera({ initialRegion, fitKey: props.fitKey, fitPositions: props.fitItems ?? items });
   const [bottomInset, setBottomInset] = useState(0);
-  const [coLocatedIds, setCoLocatedIds] = useState<ReadonlySet<string> | null>(null);
+  const [coLocatedIds, setCoLocatedIds] = useState<ReadonlySet<string>>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const coLocatedItems = useMemo(
+    () => (coLocatedIds ? items.filter((item) => coLocatedIds.has(item.id)) : []),
+    [items, coLocatedIds],
+  );
 
   const clusters = useMemo(() => clusterItems(items, camera.viewport), [items, camera.viewport]);
   const selectedItem = useMemo(
@@ -81,11 +86,12 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
     onSelect(markerItems.length === 1 ? firstItem.id : null);
     if (markerItems.length > 1 && !camera.splitCluster(markerItems)) {
       setCoLocatedIds(new Set(markerItems.map((item) => item.id)));
+      setIsSheetVisible(true);
     }
   }
 
   function selectCoLocated(item: T): void {
-    setCoLocatedIds(null);
+    setIsSheetVisible(false);
     onSelect(item.id);
   }
 
@@ -135,13 +141,12 @@ export function ClusteredMap<T extends MapItem>(props: ClusteredMapProps<T>): Re
           </ScrollView>
         )}
       </View>
-      {coLocatedIds && (
-        <CoLocatedSheet
-          items={items.filter((item) => coLocatedIds.has(item.id))}
-          renderRow={(item) => props.renderRow(item, () => selectCoLocated(item))}
-          onClose={() => setCoLocatedIds(null)}
-        />
-      )}
+      <CoLocatedSheet
+        isVisible={isSheetVisible}
+        items={coLocatedItems}
+        renderRow={(item) => props.renderRow(item, () => selectCoLocated(item))}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }

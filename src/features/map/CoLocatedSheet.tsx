@@ -6,19 +6,25 @@ import { BottomSheet, CardRow } from '../../components/ui';
 import { getMarkerIcon, MARKER_ICON_RANK, type MapItem } from './mapItem';
 
 interface CoLocatedSheetProps<T extends MapItem> {
+  isVisible: boolean;
   items: readonly T[];
   renderRow: (item: T) => ReactElement | null;
   onClose: () => void;
 }
 
 /** Lists, worst first, the members of a cluster that no zoom can split. */
-export function CoLocatedSheet<T extends MapItem>({ items, renderRow, onClose }: CoLocatedSheetProps<T>): ReactElement {
+export function CoLocatedSheet<T extends MapItem>({
+  isVisible,
+  items,
+  renderRow,
+  onClose,
+}: CoLocatedSheetProps<T>): ReactElement {
   const { t } = useTranslation();
   const sortedItems = [...items].sort(
     (first, second) => MARKER_ICON_RANK[getMarkerIcon(first)] - MARKER_ICON_RANK[getMarkerIcon(second)],
   );
   return (
-    <BottomSheet isVisible title={t('map.coLocated', { count: items.length })} onClose={onClose}>
+    <BottomSheet isVisible={isVisible} title={t('map.coLocated', { count: items.length })} onClose={onClose}>
       <FlatList
         data={sortedItems}
         keyExtractor={(item) => item.id}
