@@ -23,16 +23,26 @@ const PHONES = {
 } satisfies Record<number, Phone>;
 
 /** Returns the choice that an environment variable names, or all of them when it is not set. */
-function filterChoices<Choice extends string | number>(variableName: string, choices: Choice[]): Choice[] {
-  const value = process.env[variableName];
+function filterChoices<Choice extends string | number>(
+  variableName: string,
+  value: string | undefined,
+  choices: Choice[],
+): Choice[] {
   const matches = choices.filter((choice) => !value || String(choice) === value);
   if (matches.length === 0) throw new Error(`${variableName} must be one of ${choices.join(', ')}, got ${value}`);
   return matches;
 }
 
-const WIDTHS = filterChoices<keyof typeof PHONES>('SCREENSHOT_WIDTH', [320, 390]);
-const COLOR_SCHEMES = filterChoices<'light' | 'dark'>('SCREENSHOT_SCHEME', ['light', 'dark']);
-const [TEXT_PERCENT] = filterChoices('SCREENSHOT_TEXT_PERCENT', [100, 130, 150, 200]);
+const WIDTHS = filterChoices<keyof typeof PHONES>('SCREENSHOT_WIDTH', process.env.SCREENSHOT_WIDTH, [320, 390]);
+const COLOR_SCHEMES = filterChoices<'light' | 'dark'>('SCREENSHOT_SCHEME', process.env.SCREENSHOT_SCHEME, [
+  'light',
+  'dark',
+]);
+const [TEXT_PERCENT] = filterChoices(
+  'SCREENSHOT_TEXT_PERCENT',
+  process.env.SCREENSHOT_TEXT_PERCENT,
+  [100, 130, 150, 200],
+);
 // States are reached on the narrowest phone, so a map that was fitted there also fits the others.
 const JOURNEY_PHONE = PHONES[WIDTHS[0]!];
 

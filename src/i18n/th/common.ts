@@ -53,7 +53,7 @@ export const common: typeof english = {
     slow: 'การเชื่อมต่อช้า',
     unreachable: 'ติดต่อเซิร์ฟเวอร์ไม่ได้',
     unavailable: 'ไม่มีข้อมูลชั่วคราว (เครือข่ายหรือไฟฟ้าในพื้นที่ขัดข้อง)',
-    dataTime: 'แสดงข้อมูลเมื่อ {{time}}',
+    dataTime: 'ข้อมูลเมื่อ {{time}}',
     savedData: 'แสดงข้อมูลที่บันทึกไว้',
   },
   crash: {
