@@ -25,6 +25,15 @@ export const POINT_JOURNEYS: Record<string, Journey> = {
     });
     await app.pressButton(t('points.pin.add'));
     await visitState('pinned-toast', t('points.pin.added'));
+
+    await app.launch('/points/pa-mok-flood');
+    await app.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('Simulated full storage');
+      };
+    });
+    await app.pressButton(t('points.pin.add'));
+    await visitState('pin-save-failure-toast', t('points.pin.saveFailed'));
   },
 
   async traffic(context) {

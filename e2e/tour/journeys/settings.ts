@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { Journey } from '../journey';
 
 export const SETTINGS_JOURNEYS: Record<string, Journey> = {
@@ -32,6 +34,13 @@ export const SETTINGS_JOURNEYS: Record<string, Journey> = {
     await passwordField.fill('incorrect');
     await submitButton.click();
     await visitState('wrong-password', t('account.failure.wrongPassword'));
+
+    await expect(async () => {
+      await passwordField.fill('incorrect');
+      await submitButton.click();
+      await app.getText(t('account.failure.throttled')).waitFor({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+    await visitState('throttled', t('account.failure.throttled'));
 
     faults.set({ delayMs: 600_000 });
     await passwordField.fill('incorrect');
