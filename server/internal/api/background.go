@@ -37,6 +37,7 @@ func (s *Server) runScheduledJobs(ctx context.Context) {
 	scheduler.Schedule(cron.Every(15*time.Second), updateBaselines)
 	scheduler.Schedule(cron.Every(time.Hour), s.newJob(ctx, "prune sessions", s.pruneSessions))
 	scheduler.Schedule(cron.Every(time.Hour), s.newJob(ctx, "prune write log", s.pruneWriteLog))
+	scheduler.Schedule(cron.Every(staffCacheLifetime), cron.FuncJob(s.staffCache.removeExpired))
 	updateBaselines()
 	scheduler.Start()
 	<-ctx.Done()

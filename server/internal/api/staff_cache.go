@@ -54,6 +54,13 @@ func newStaffCache(hub *events.Hub, now func() time.Time) staffCache {
 	}
 }
 
+// removeExpired frees the lists that nobody requests any more.
+func (c staffCache) removeExpired() {
+	c.responses.entries.RemoveExpired()
+	c.siteRows.entries.RemoveExpired()
+	c.cameraRows.entries.RemoveExpired()
+}
+
 // cacheStaffLists serves the encoded staff lists from the cache. It must run after authentication.
 func (s *Server) cacheStaffLists(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

@@ -108,6 +108,18 @@ func (c *Cache[V]) Remove(key string) {
 	c.entries.Remove(key)
 }
 
+// RemoveExpired deletes every expired entry.
+func (c *Cache[V]) RemoveExpired() {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	now := c.now()
+	for _, key := range c.entries.Keys() {
+		if entry, _ := c.entries.Peek(key); !now.Before(entry.ExpiresAt) {
+			c.entries.Remove(key)
+		}
+	}
+}
+
 // GetSizeBytes returns the total size of the stored entries.
 func (c *Cache[V]) GetSizeBytes() int64 {
 	c.mutex.Lock()

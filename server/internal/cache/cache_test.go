@@ -113,3 +113,17 @@ func TestReloadKeepsTheStoredValueUntilItsLoadEnds(t *testing.T) {
 	valueAfterLoad, _ := c.Get("a")
 	require.Equal(t, []string{"a", "new"}, []string{valueDuringLoad, valueAfterLoad})
 }
+
+func TestRemoveExpiredFreesOnlyExpiredEntries(t *testing.T) {
+	now := time.Now()
+	c := New[string](10_000, func() time.Time { return now })
+	storeValue(t, c, "a", 4_000)
+	now = now.Add(30 * time.Second)
+	storeValue(t, c, "b", 1)
+	now = now.Add(30 * time.Second)
+
+	c.RemoveExpired()
+
+	require.True(t, hasKey(c, "b"))
+	require.Less(t, c.GetSizeBytes(), int64(4_000))
+}

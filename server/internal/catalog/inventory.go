@@ -92,16 +92,18 @@ func newInventory(
 			result.provinceCodeByKey[search.NormalizeProvince(name)] = province.Code
 		}
 	}
+	result.roadByNumber = buildRoads(roadRows, points, provinces)
+	// Indexing has the most temporary data. It comes first, so that the encoded points do not add to that peak.
+	var err error
+	if result.searchIndex, err = newSearchIndex(result.roadByNumber, provinces, points); err != nil {
+		return nil, err
+	}
 	for _, row := range points {
 		if err := result.addPoint(row, previous); err != nil {
 			return nil, fmt.Errorf("encode point %q: %w", row.ID, err)
 		}
 	}
-	result.roadByNumber = buildRoads(roadRows, points, provinces)
-
-	var err error
-	result.searchIndex, err = newSearchIndex(result.roadByNumber, provinces, points)
-	return result, err
+	return result, nil
 }
 
 func (i *inventory) addPoint(row store.Point, previous *inventory) error {
