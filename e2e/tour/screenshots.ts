@@ -4,8 +4,8 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../dev/stack/processes';
 import { test } from '../support/fixtures';
 import { recordMediaQueries } from './browserScripts';
-import { declareJourneyTests, type StateVisit } from './journey';
-import { JOURNEYS } from './journeys';
+import { declareScenarioTests, type StateVisit } from './scenario';
+import { SCENARIOS } from './scenarios';
 
 interface Phone {
   viewport: { width: number; height: number };
@@ -44,7 +44,7 @@ const [TEXT_PERCENT] = filterChoices(
   [100, 130, 150, 200],
 );
 // States are reached on the narrowest phone, so a map that was fitted there also fits the others.
-const JOURNEY_PHONE = PHONES[WIDTHS[0]!];
+const SCENARIO_PHONE = PHONES[WIDTHS[0]!];
 
 /** Emulation lasts only while its session is attached. */
 let devtools: CDPSession;
@@ -58,7 +58,7 @@ async function emulatePhone(page: Page, { viewport, insets }: Phone): Promise<vo
   await page.setViewportSize(viewport);
 }
 
-async function captureVariants({ app, journeyName, stateName, expectedElement }: StateVisit): Promise<void> {
+async function captureVariants({ app, scenarioName, stateName, expectedElement }: StateVisit): Promise<void> {
   const { page, language } = app;
   const viewport = page.viewportSize()!;
   const orientPhone = (phone: Phone): Phone => (viewport.width > viewport.height ? rotatePhone(phone) : phone);
@@ -71,17 +71,17 @@ async function captureVariants({ app, journeyName, stateName, expectedElement }:
       await page.waitForTimeout(RENDER_DELAY_MS);
       await expectedElement.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
       const variantName = `${language}-${colorScheme}-${width}${TEXT_PERCENT === 100 ? '' : `-text${TEXT_PERCENT}`}`;
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${journeyName}-${stateName}.png`) });
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${scenarioName}-${stateName}.png`) });
     }
   }
-  await emulatePhone(page, { ...JOURNEY_PHONE, viewport });
+  await emulatePhone(page, { ...SCENARIO_PHONE, viewport });
 }
 
 test.beforeEach(async ({ context, page }) => {
   await page.addInitScript(recordMediaQueries);
   devtools = await context.newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: (DEFAULT_FONT_SIZE * TEXT_PERCENT!) / 100 } });
-  await emulatePhone(page, JOURNEY_PHONE);
+  await emulatePhone(page, SCENARIO_PHONE);
 });
 
-declareJourneyTests(JOURNEYS, captureVariants);
+declareScenarioTests(SCENARIOS, captureVariants);

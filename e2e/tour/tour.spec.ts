@@ -2,8 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { declareJourneyTests, type StateVisit } from './journey';
-import { JOURNEYS } from './journeys';
+import { declareScenarioTests, type StateVisit } from './scenario';
+import { SCENARIOS } from './scenarios';
 
 // The opposite of the variant that the other tests use.
 test.use({ locale: 'th-TH', colorScheme: 'dark', viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
@@ -26,5 +26,5 @@ async function checkAccessibility({ app, stateName }: StateVisit): Promise<void>
 
 test.describe('every state is free of console errors and accessibility violations', () => {
   test.slow();
-  declareJourneyTests(JOURNEYS, checkAccessibility);
+  declareScenarioTests(SCENARIOS, checkAccessibility);
 });

@@ -1,9 +1,9 @@
 import { SEED_INVENTORY } from '../../../dev/simulator/seed';
 import { PIN_LIMIT } from '../../../src/stores/pinStore';
-import type { Journey } from '../journey';
+import type { Scenario } from '../scenario';
 import { grantLocation, insertFloodDay, launchWithPins, LONGEST_NAME_ROAD_NO } from './setup';
 
-export const HOME_JOURNEYS: Record<string, Journey> = {
+export const HOME_SCENARIOS: Record<string, Scenario> = {
   async home(context) {
     const { app, t, visitState, database, waitForPoint } = context;
     await app.launch();

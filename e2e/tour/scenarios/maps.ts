@@ -1,11 +1,11 @@
 import { failPositionRequests } from '../browserScripts';
-import type { Journey } from '../journey';
+import type { Scenario } from '../scenario';
 import { BANG_BAN_POSITION, grantLocation } from './setup';
 
 const GULF_POSITION = { latitude: 11.5, longitude: 101 };
 const APPROXIMATE_ACCURACY_METERS = 3000;
 
-export const MAP_JOURNEYS: Record<string, Journey> = {
+export const MAP_SCENARIOS: Record<string, Scenario> = {
   async map({ app, t, visitState }) {
     const legend = app.getControl('group', t('map.legend.label'));
     await app.launch();

@@ -8,7 +8,7 @@ import { suspendLongTimers } from './browserScripts';
 /** The shortest timer that ends a state: that of a toast. */
 const MIN_SUSPENDED_DELAY_MS = 4000;
 
-export interface JourneyContext
+export interface ScenarioContext
   extends
     Pick<BackendFixtures, 'apiUrl' | 'database' | 'faults' | 'simulator' | 'waitForPoint'>,
     Pick<AppFixtures, 'allowConsoleError' | 'signIn'> {
@@ -19,37 +19,37 @@ export interface JourneyContext
 }
 
 /** Leads the app through some states, on a backend of its own. */
-export type Journey = (context: JourneyContext) => Promise<void>;
+export type Scenario = (context: ScenarioContext) => Promise<void>;
 
 export interface StateVisit {
   app: AppDriver;
-  journeyName: string;
+  scenarioName: string;
   stateName: string;
   expectedElement: Locator;
 }
 
-/** Declares one test per journey, which calls `inspectState` in each of its states. */
-export function declareJourneyTests(
-  journeys: Record<string, Journey>,
+/** Declares one test per scenario, which calls `inspectState` in each of its states. */
+export function declareScenarioTests(
+  scenarios: Record<string, Scenario>,
   inspectState: (visit: StateVisit) => Promise<void>,
 ): void {
-  for (const [journeyName, runJourney] of Object.entries(journeys)) {
+  for (const [scenarioName, runScenario] of Object.entries(scenarios)) {
     test(
-      journeyName,
+      scenarioName,
       async ({ page, locale, apiUrl, database, faults, simulator, waitForPoint, allowConsoleError, signIn }) => {
         const app = new AppDriver(page, locale?.startsWith('th') ? 'th' : 'en', apiUrl);
         await page.addInitScript(suspendLongTimers, MIN_SUSPENDED_DELAY_MS);
 
-        const visitState: JourneyContext['visitState'] = (stateName, expected) =>
+        const visitState: ScenarioContext['visitState'] = (stateName, expected) =>
           test.step(stateName, async () => {
             const isText = typeof expected === 'string' || expected instanceof RegExp;
             const expectedElement = isText ? app.getText(expected) : expected;
             await expect(expectedElement).toBeVisible();
-            await inspectState({ app, journeyName, stateName, expectedElement });
+            await inspectState({ app, scenarioName, stateName, expectedElement });
           });
 
         const fixtures = { apiUrl, database, faults, simulator, waitForPoint, allowConsoleError, signIn };
-        await runJourney({ ...fixtures, app, t: app.t, visitState });
+        await runScenario({ ...fixtures, app, t: app.t, visitState });
       },
     );
   }

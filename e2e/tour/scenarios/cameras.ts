@@ -1,8 +1,8 @@
 import { blockAutoplay } from '../browserScripts';
-import type { Journey } from '../journey';
+import type { Scenario } from '../scenario';
 import { openSite } from './staff';
 
-export const CAMERA_JOURNEYS: Record<string, Journey> = {
+export const CAMERA_SCENARIOS: Record<string, Scenario> = {
   async wall({ app, t, visitState, signIn, faults }) {
     await signIn('area1');
     faults.set({ delayMs: 600_000, pathPrefix: '/media' });

@@ -1,6 +1,6 @@
 import type { Point } from '../../../src/services/api/types';
 import type { Pin } from '../../../src/stores/pinStore';
-import type { JourneyContext } from '../journey';
+import type { ScenarioContext } from '../scenario';
 
 /** The start of road อย.4005. */
 export const BANG_BAN_POSITION = { latitude: 14.372, longitude: 100.487 };
@@ -9,7 +9,7 @@ export const BANG_BAN_POSITION = { latitude: 14.372, longitude: 100.487 };
 export const LONGEST_NAME_ROAD_NO = 'ปท.3017';
 
 export async function grantLocation(
-  { app }: JourneyContext,
+  { app }: ScenarioContext,
   position = BANG_BAN_POSITION,
   accuracy = 10,
 ): Promise<void> {
@@ -18,7 +18,7 @@ export async function grantLocation(
 }
 
 /** Replaces the pins in the device's storage, the first one newest, and launches the app. */
-export async function launchWithPins({ app, apiUrl }: JourneyContext, pointIds: string[]): Promise<void> {
+export async function launchWithPins({ app, apiUrl }: ScenarioContext, pointIds: string[]): Promise<void> {
   const points = (await (await fetch(`${apiUrl}/points?ids=${pointIds.join()}`)).json()) as Point[];
   const pins = points.map((point): Pin => {
     const createdAt = new Date(Date.now() - pointIds.indexOf(point.id)).toISOString();
@@ -33,7 +33,7 @@ export async function launchWithPins({ app, apiUrl }: JourneyContext, pointIds: 
 }
 
 /** Adds 500 flooded points in 20 provinces. A fifth of them are stale, and a third impassable. */
-export async function insertFloodDay({ database, waitForPoint }: JourneyContext): Promise<void> {
+export async function insertFloodDay({ database, waitForPoint }: ScenarioContext): Promise<void> {
   await database.query(`
     INSERT INTO points (id, layer, name, name_en, road_no, province_code, kilometer, lat, lng)
     SELECT 'gauge-' || n, 'flood', 'สะพานข้ามคลองระบายน้ำที่ ' || n, 'Drainage canal bridge ' || n,
@@ -50,7 +50,7 @@ export async function insertFloodDay({ database, waitForPoint }: JourneyContext)
 }
 
 /** Adds 300 sites with a fault each to area A1. They are named after roads, so the names are long. */
-export async function insertFaults({ database }: JourneyContext): Promise<void> {
+export async function insertFaults({ database }: ScenarioContext): Promise<void> {
   await database.query(`
     INSERT INTO sites (id, system_type, name, name_en, road_no, province_code, area_code, kilometer, lat, lng)
     SELECT 'cabinet-' || n, 'lighting', name, name_en, road_no, 'TH-14', 'A1', n % 40,

@@ -1,15 +1,15 @@
-import type { Journey, JourneyContext } from '../journey';
+import type { Scenario, ScenarioContext } from '../scenario';
 import { insertFaults } from './setup';
 
 /** Opens a site of the user's area from the Systems tab's search. */
-export async function openSite({ app, t }: JourneyContext, siteId: string): Promise<void> {
+export async function openSite({ app, t }: ScenarioContext, siteId: string): Promise<void> {
   await app.openTab('systems');
   await app.enterSearchText(app.getName(siteId));
   await app.pressButton(app.getName(siteId));
   await app.getText(t('staff.site.information')).waitFor();
 }
 
-export const STAFF_JOURNEYS: Record<string, Journey> = {
+export const STAFF_SCENARIOS: Record<string, Scenario> = {
   async staff({ app, t, visitState, signIn }) {
     await signIn('area1');
     await visitState('home', t('staff.home.justOffline'));

@@ -1,10 +1,10 @@
 import type { Locator } from '@playwright/test';
 
-import type { Journey, JourneyContext } from '../journey';
+import type { Scenario, ScenarioContext } from '../scenario';
 import { grantLocation, launchWithPins } from './setup';
 
 interface DataScreen {
-  open(context: JourneyContext): Promise<void>;
+  open(context: ScenarioContext): Promise<void>;
   /** Shows once the screen has its data, in either language. */
   loadedText: string | RegExp;
 }
@@ -34,7 +34,7 @@ const SITE_SCREEN: DataScreen = {
 };
 
 async function visitScreens(
-  context: JourneyContext,
+  context: ScenarioContext,
   screens: Record<string, DataScreen>,
   stateName: string,
   expected: string | Locator,
@@ -45,7 +45,7 @@ async function visitScreens(
   }
 }
 
-async function visitWithoutCache(context: JourneyContext, screens: Record<string, DataScreen>): Promise<void> {
+async function visitWithoutCache(context: ScenarioContext, screens: Record<string, DataScreen>): Promise<void> {
   const { app, t, faults } = context;
   await app.disableCache();
   faults.set({ delayMs: 600_000 });
@@ -58,7 +58,7 @@ async function visitWithoutCache(context: JourneyContext, screens: Record<string
   await visitScreens(context, screens, 'offline', t('common.noConnection'));
 }
 
-async function visitWithCache(context: JourneyContext, screens: Record<string, DataScreen>): Promise<void> {
+async function visitWithCache(context: ScenarioContext, screens: Record<string, DataScreen>): Promise<void> {
   const { app, t } = context;
   for (const screen of Object.values(screens)) {
     await screen.open(context);
@@ -68,7 +68,7 @@ async function visitWithCache(context: JourneyContext, screens: Record<string, D
   await visitScreens(context, screens, 'offline', t('common.banner.offline'));
 }
 
-export const FAILURE_JOURNEYS: Record<string, Journey> = {
+export const FAILURE_SCENARIOS: Record<string, Scenario> = {
   async 'public-uncached'(context) {
     await grantLocation(context);
     await visitWithoutCache(context, PUBLIC_SCREENS);

@@ -1,8 +1,8 @@
-import type { Journey, JourneyContext } from '../journey';
+import type { Scenario, ScenarioContext } from '../scenario';
 import { LONGEST_NAME_ROAD_NO } from './setup';
 
 /** Visits the detail of each point, given by state name. */
-async function visitPoints({ app, t, visitState }: JourneyContext, pointIds: Record<string, string>): Promise<void> {
+async function visitPoints({ app, t, visitState }: ScenarioContext, pointIds: Record<string, string>): Promise<void> {
   for (const [stateName, pointId] of Object.entries(pointIds)) {
     await app.launch(`/points/${pointId}`);
     await app.getText(t('common.showOnMap')).waitFor();
@@ -11,7 +11,7 @@ async function visitPoints({ app, t, visitState }: JourneyContext, pointIds: Rec
   }
 }
 
-export const POINT_JOURNEYS: Record<string, Journey> = {
+export const POINT_SCENARIOS: Record<string, Scenario> = {
   async flood(context) {
     const { app, t, visitState } = context;
     await visitPoints(context, {

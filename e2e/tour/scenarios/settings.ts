@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import type { Journey } from '../journey';
+import type { Scenario } from '../scenario';
 
-export const SETTINGS_JOURNEYS: Record<string, Journey> = {
+export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   async settings({ app, t, visitState, signIn }) {
     await app.launch();
     await app.pressButton(t('common.settings'));
